@@ -1,0 +1,152 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"display_name" text NOT NULL,
+	"locale" text NOT NULL,
+	"notify_delay" boolean NOT NULL,
+	"notify_gate" boolean NOT NULL,
+	"notify_cancel" boolean NOT NULL,
+	"notify_timers" boolean NOT NULL,
+	"use_24h" boolean NOT NULL,
+	"review_prompt_shown_at" timestamp (3) with time zone,
+	"online_checkin_open_h" double precision,
+	"online_checkin_close_h" double precision,
+	"airport_checkin_open_min" integer,
+	"airport_checkin_close_min" integer,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"salt" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "flights" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"carrier_code" text NOT NULL,
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"dep_airport_id" text NOT NULL,
+	"arr_airport_id" text NOT NULL,
+	"sched_dep" timestamp (3) with time zone,
+	"sched_arr" timestamp (3) with time zone,
+	"est_dep" timestamp (3) with time zone,
+	"est_arr" timestamp (3) with time zone,
+	"act_dep" timestamp (3) with time zone,
+	"act_arr" timestamp (3) with time zone,
+	"boarding_at" timestamp (3) with time zone,
+	"gate_closes_at" timestamp (3) with time zone,
+	"terminal" text,
+	"gate" text,
+	"previous_gate" text,
+	"desks" text,
+	"arr_terminal" text,
+	"belt" text,
+	"phase" text NOT NULL,
+	"diverted_to" text,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"is_charter" boolean DEFAULT false NOT NULL,
+	"tour_operator" text,
+	"codeshares" text[] DEFAULT '{}' NOT NULL,
+	"earlier_stops" text[] DEFAULT '{}' NOT NULL,
+	"later_stops" text[] DEFAULT '{}' NOT NULL,
+	"source" text NOT NULL,
+	"sample" boolean DEFAULT false NOT NULL,
+	"live" boolean DEFAULT false NOT NULL,
+	"last_polled_at" timestamp (3) with time zone,
+	"listed" boolean NOT NULL,
+	"editor_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_members_group_id_user_id_pk" PRIMARY KEY("group_id","user_id"),
+	CONSTRAINT "group_members_tripId_unique" UNIQUE("trip_id")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"invite_code" text NOT NULL,
+	"invite_expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "groups_inviteCode_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "answered_edits" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"status" integer NOT NULL,
+	"body" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "answered_edits_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "quotas" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "leave_plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"home_lat" double precision NOT NULL,
+	"home_lon" double precision NOT NULL,
+	"home_label" text,
+	"home_time_zone" text,
+	"mode" text NOT NULL,
+	"travel_min" integer NOT NULL,
+	"typical_min" integer,
+	"buffer_min" integer NOT NULL,
+	"reminder_set" boolean NOT NULL,
+	CONSTRAINT "leave_plans_tripId_unique" UNIQUE("trip_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"flight_id" uuid NOT NULL,
+	"has_checked_bag" boolean NOT NULL,
+	"checked_in" boolean DEFAULT false NOT NULL,
+	"free_time_min" integer DEFAULT 0 NOT NULL,
+	"online_checkin_open_h" double precision,
+	"online_checkin_close_h" double precision,
+	"airport_checkin_open_min" integer,
+	"airport_checkin_close_min" integer,
+	"arrive_before_min" integer,
+	"own_sched_dep" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "trips_ownerId_flightId_unique" UNIQUE("owner_id","flight_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answered_edits" ADD CONSTRAINT "answered_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_plans" ADD CONSTRAINT "leave_plans_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "flights_dep_airport_id_sched_dep_index" ON "flights" USING btree ("dep_airport_id","sched_dep");--> statement-breakpoint
+CREATE INDEX "flights_arr_airport_id_sched_arr_index" ON "flights" USING btree ("arr_airport_id","sched_arr");--> statement-breakpoint
+CREATE INDEX "flights_carrier_code_number_date_index" ON "flights" USING btree ("carrier_code","number","date");--> statement-breakpoint
+CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "answered_edits_at_index" ON "answered_edits" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "trips_flight_id_index" ON "trips" USING btree ("flight_id");

@@ -1,0 +1,4 @@
+import type { Context } from "../context";
+
+/** Polls every flight that is due, and resolves once their events and alerts are stored. */
+export async function pollDueFlights(_ctx: Context): Promise<void> {}
