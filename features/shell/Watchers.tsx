@@ -1,0 +1,20 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+
+import { AlertWatcher } from "@/features/alerts/AlertWatcher";
+import { ChatWatcher } from "@/features/groups/ChatWatcher";
+import { tokenRefused$ } from "@/services/api";
+
+/** Invisible parts that run for as long as the app does. */
+export function Watchers() {
+	useEffect(() => {
+		const refusals = tokenRefused$.subscribe(() => router.navigate("/welcome"));
+		return () => refusals.unsubscribe();
+	}, []);
+	return (
+		<>
+			<AlertWatcher />
+			<ChatWatcher />
+		</>
+	);
+}

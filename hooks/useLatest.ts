@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from "react";
+import type { BehaviorSubject } from "rxjs";
+
+export function useLatest<Value>(subject: BehaviorSubject<Value>): Value {
+	return useSyncExternalStore(
+		(notify) => {
+			const subscription = subject.subscribe(notify);
+			return () => subscription.unsubscribe();
+		},
+		() => subject.value,
+	);
+}

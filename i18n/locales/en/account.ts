@@ -1,0 +1,18 @@
+export const account = {
+	"welcome.title": "Make your flight",
+	"welcome.hint": "Check-in timers, change alerts and the time to leave home, for you and your companions.",
+	"welcome.expired": "Your sign-in has expired. Your trips are still on this device.",
+	"welcome.email": "E-mail address",
+	"welcome.emailHint": "We send you a code. There is no password.",
+	"welcome.badEmail": "Enter an address such as name@example.com",
+	"welcome.send": "Send code",
+	"welcome.skip": "Skip",
+	"welcome.code": "Code",
+	"welcome.sentTo": "Enter the 6 digits we sent to {email}.",
+	"welcome.printed": "This demo server sends no mail. The code is in its terminal.",
+	"welcome.shortCode": "The code has 6 digits",
+	"welcome.resend": "Send a new code",
+	"welcome.otherEmail": "Use another address",
+	"refusal.wrong_code": "That code is wrong or has expired",
+	"refusal.mail_failed": "The code could not be sent. Try again in a moment.",
+};

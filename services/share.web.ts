@@ -1,0 +1,13 @@
+import type { ShareOutcome } from "./share";
+
+/** Opens the browser's share sheet, or copies the text where it has none. */
+export async function shareText(text: string): Promise<ShareOutcome> {
+	if (!navigator.share) {
+		await navigator.clipboard.writeText(text);
+		return "copied";
+	}
+	await navigator.share({ text }).catch((error: Error) => {
+		if (error.name !== "AbortError") throw error;
+	});
+	return "shared";
+}
