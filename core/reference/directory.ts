@@ -36,6 +36,8 @@ export function createDirectory(data: ReferenceData): Directory {
 		airport: (code) => byCode().get(code.toUpperCase()),
 		airline: (code) => airlineByCode().get(code.toUpperCase()),
 		country: (code) => data.countries.find((country) => country.code === code.toUpperCase()),
+		countryName: (code) => data.countries.find((country) => country.code === code)?.name ?? code,
+		busiestAirports: (limit) => airports().slice(0, limit),
 		expressTrains: (airportId) => data.expressTrains.filter((train) => train.airportId === airportId),
 		searchAirports: (query, limit = 20) => {
 			const exact = byCode().get(query.trim().toUpperCase());

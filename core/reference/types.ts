@@ -1,4 +1,5 @@
 import type { LocalTime } from "../time/units";
+import type { Language } from "../words/languages";
 
 export type Position = { lat: number; lon: number };
 
@@ -72,8 +73,12 @@ export type Directory = {
 	/** By IATA or ICAO code. */
 	airline: (code: string) => Airline | undefined;
 	country: (code: string) => Country | undefined;
+	/** The code itself where it is unknown. */
+	countryName: (code: string, language: Language) => string;
 	expressTrains: (airportId: string) => ExpressTrain[];
 	/** Best first. */
 	searchAirports: (query: string, limit?: number) => Airport[];
+	/** Those with scheduled flights, in the world or in one country. */
+	busiestAirports: (limit: number, countryCode?: string) => Airport[];
 	nearestAirports: (position: Position, limit?: number) => Airport[];
 };

@@ -1,3 +1,34 @@
 import type { airports as english } from "../en/airports";
 
-export const airports: typeof english = {};
+export const airports: typeof english = {
+	"picker.search": "Stadt, Flughafen oder Code",
+	"picker.none": "Kein Flughafen gefunden",
+	"picker.noneHint": "Versuch es mit der Stadt oder den drei Buchstaben auf deinem Ticket.",
+	"picker.nearMe": "Flughäfen in meiner Nähe",
+	"picker.nearest": "In der Nähe",
+	"picker.starred": "Favoriten",
+	"picker.recent": "Zuletzt",
+	"picker.busiest": "Am größten",
+	"picker.denied": "Der Standortzugriff ist aus. Such stattdessen nach dem Namen.",
+	"picker.unavailable": "Dein Standort wurde nicht gefunden. Such stattdessen nach dem Namen.",
+	"picker.star": "{code} zu Favoriten hinzufügen",
+	"picker.unstar": "{code} aus Favoriten entfernen",
+	"credits.title": "Datenquellen",
+	"credits.airports": "Flughäfen und Zeitzonen",
+	"credits.airportsBy": "OpenTravelData (CC BY 4.0), mit Korrekturen",
+	"credits.codes": "Flughafencodes und -größen",
+	"credits.codesBy": "OurAirports (gemeinfrei) und aircodes (MIT)",
+	"credits.airlines": "Airlines",
+	"credits.airlinesBy": "aircodes (MIT) und OpenFlights (ODbL), mit Korrekturen",
+	"credits.countries": "Länder",
+	"credits.countriesBy": "countries-list (MIT) und Unicode CLDR (Unicode-Lizenz)",
+	"credits.places": "Orte und Stadtteile",
+	"credits.placesBy": "GeoNames (CC BY 4.0)",
+	"credits.rules": "Check-in-Zeiten und Expresszüge",
+	"credits.rulesBy":
+		"Von einem Sprachmodell aus öffentlichen Seiten zusammengestellt. Prüf sie bei der Airline oder dem Betreiber.",
+	"credits.rides": "Taxifahrzeiten",
+	"credits.ridesBy": "Angepasst an Fahrtdaten der New York City Taxi and Limousine Commission",
+	"credits.font": "Schrift der Tafel",
+	"credits.fontBy": "JetBrains Mono (SIL Open Font License 1.1)",
+};

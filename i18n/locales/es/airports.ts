@@ -1,3 +1,34 @@
 import type { airports as english } from "../en/airports";
 
-export const airports: typeof english = {};
+export const airports: typeof english = {
+	"picker.search": "Ciudad, aeropuerto o código",
+	"picker.none": "No se encontró ningún aeropuerto",
+	"picker.noneHint": "Prueba con la ciudad o con las tres letras de tu billete.",
+	"picker.nearMe": "Aeropuertos cerca de mí",
+	"picker.nearest": "Más cercanos",
+	"picker.starred": "Favoritos",
+	"picker.recent": "Recientes",
+	"picker.busiest": "Con más tráfico",
+	"picker.denied": "El acceso a la ubicación está desactivado. Busca por nombre.",
+	"picker.unavailable": "No se pudo encontrar tu ubicación. Busca por nombre.",
+	"picker.star": "Añadir {code} a favoritos",
+	"picker.unstar": "Quitar {code} de favoritos",
+	"credits.title": "Fuentes de datos",
+	"credits.airports": "Aeropuertos y zonas horarias",
+	"credits.airportsBy": "OpenTravelData (CC BY 4.0), con correcciones",
+	"credits.codes": "Códigos y tamaños de aeropuertos",
+	"credits.codesBy": "OurAirports (dominio público) y aircodes (MIT)",
+	"credits.airlines": "Aerolíneas",
+	"credits.airlinesBy": "aircodes (MIT) y OpenFlights (ODbL), con correcciones",
+	"credits.countries": "Países",
+	"credits.countriesBy": "countries-list (MIT) y Unicode CLDR (licencia Unicode)",
+	"credits.places": "Ciudades y barrios",
+	"credits.placesBy": "GeoNames (CC BY 4.0)",
+	"credits.rules": "Horarios de facturación y trenes exprés",
+	"credits.rulesBy":
+		"Recopilados por un modelo de lenguaje a partir de páginas públicas. Confírmalos con la aerolínea o el operador.",
+	"credits.rides": "Tiempos de viaje en taxi",
+	"credits.ridesBy": "Ajustados a los registros de la New York City Taxi and Limousine Commission",
+	"credits.font": "Tipografía del panel",
+	"credits.fontBy": "JetBrains Mono (SIL Open Font License 1.1)",
+};
