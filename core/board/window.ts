@@ -17,7 +17,8 @@ export const boardTime = (flight: Pick<Flight, "schedDep" | "schedArr">, directi
 export const boardAirport = (flight: Pick<Flight, "depAirportId" | "arrAirportId">, direction: Direction): string =>
 	direction === "departures" ? flight.depAirportId : flight.arrAirportId;
 
-function expectedTime(flight: Flight, direction: Direction, scheduled: Instant): Instant {
+/** When the flight is expected to go, or went. */
+export function expectedTime(flight: Flight, direction: Direction, scheduled: Instant): Instant {
 	if (flight.phase === "cancelled") return scheduled;
 	if (direction === "departures") return latestDep(flight) ?? scheduled;
 	// A flight that leaves late lands late, also where no source says when.

@@ -1,3 +1,53 @@
-import type { Subject } from "../http/subject";
+import { idParams } from "@flight-planner/core/api/fields";
+import { type FlightSearch, flightSearch, type FoundFlights } from "@flight-planner/core/api/flights";
+import { type FlightNumber, type NumberProblem, parseFlightNumber } from "@flight-planner/core/flights/numbers";
+import type { Flight } from "@flight-planner/core/flights/types";
+import { directory } from "@flight-planner/core/reference/bundled";
 
-export const flightRoutes: Subject = () => undefined;
+import type { Context } from "../context";
+import { notFound, Refusal } from "../http/refusal";
+import type { Subject } from "../http/subject";
+import { requireAirport } from "../reference/lookup";
+import { findFlights, getFlight, storedFlight } from "./feed";
+import { flightOf } from "./rows";
+
+const NUMBER_PROBLEMS: Record<NumberProblem, string> = {
+	airline_missing: "The airline code is missing. Put it before the digits, as in LH 400.",
+	bad_flight_number: "A flight number is an airline code and up to four digits, as in LH 400.",
+};
+
+export function requireNumber(text: string): FlightNumber {
+	const parsed = parseFlightNumber(text, directory);
+	if (typeof parsed === "string") throw new Refusal(400, parsed, NUMBER_PROBLEMS[parsed]);
+	return parsed;
+}
+
+function search(ctx: Context, { q, from, to, date }: FlightSearch): Promise<Flight[]> {
+	if (q && !from && !to) {
+		const { carrierCode, number } = requireNumber(q);
+		return getFlight(ctx, carrierCode, number, date);
+	}
+	if (from && to && !q) return findFlights(ctx, { from: requireAirport(from).id, to: requireAirport(to).id, date });
+	throw new Refusal(400, "invalid_request", "Give either a flight number as q, or both from and to");
+}
+
+export const flightRoutes: Subject = (api, ctx) => {
+	api.get(
+		"/flights/search",
+		{
+			config: { access: "public" },
+			schema: { summary: "Find a day's flights by number or by route", querystring: flightSearch },
+		},
+		async ({ query }): Promise<FoundFlights> => ({ flights: await search(ctx, query) }),
+	);
+
+	api.get(
+		"/flights/:id",
+		{ config: { access: "public" }, schema: { summary: "Read one flight of the feed", params: idParams } },
+		async ({ params }): Promise<Flight> => {
+			const flight = await storedFlight(ctx, params.id);
+			if (!flight) throw notFound("Flight");
+			return flightOf(flight);
+		},
+	);
+};
