@@ -27,7 +27,10 @@ export type FlightRecord = {
 	earlierStops?: string[];
 	laterStops?: string[];
 	phase?: Phase;
-	/** The flight operates again after a cancellation. */
+	/**
+	 * True ends a cancellation, whichever source made it. False keeps this source's own, whatever `phase` says.
+	 * When absent, any other phase ends this source's own.
+	 */
 	reinstated?: boolean;
 	/** The source takes the flight back, as created in error or not to be shown. */
 	retracted?: boolean;
@@ -46,7 +49,12 @@ export type FlightRecord = {
 	tourOperator?: string | null;
 };
 
-export type SkippedRow = { row: number; reason: string };
+export type SkippedRow = {
+	row: number;
+	reason: string;
+	/** Its number, such as "LH400", where that was readable. A timetable then withdraws no flight of that number. */
+	flight?: string;
+};
 
 /** One step of a reader: a flight, or a row that it could not use. `row` is the line in the file. */
 export type ReadResult = { row: number; record: FlightRecord } | SkippedRow;

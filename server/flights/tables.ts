@@ -1,5 +1,6 @@
+import { DIRECTIONS } from "@flight-planner/core/board/types";
 import { PHASES } from "@flight-planner/core/flights/types";
-import { boolean, date, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../db/columns";
 
@@ -45,6 +46,12 @@ export const flights = pgTable(
 		listed: boolean().notNull(),
 		/** The user who may edit a manual flight. */
 		editorId: uuid(),
+		/** Other numbers of the same operation, such as "QK7774" for AC 7774. */
+		aliases: textList(),
+		/** What each source last said, as `packReports` writes it. Null on a flight that no source feeds. */
+		reports: text(),
+		/** The flight that this one proved to be. The row stays, unlisted, so that its id still leads there. */
+		mergedInto: uuid(),
 	},
 	(table) => [
 		index().on(table.depAirportId, table.schedDep),
@@ -53,4 +60,41 @@ export const flights = pgTable(
 	],
 );
 
-export type FlightRow = typeof flights.$inferSelect;
+type StoreColumn = "aliases" | "reports" | "mergedInto";
+type Columns = typeof flights.$inferSelect;
+
+/** Samples and manual flights are made without the columns that only imports use. */
+export type FlightRow = Omit<Columns, StoreColumn> & Partial<Pick<Columns, StoreColumn>>;
+
+/** Leads from a codeshare or alias to the numbers that its flights are stored under. Undated, so a season adds few rows. */
+export const numberLinks = pgTable(
+	"number_links",
+	{ otherNumber: text().notNull(), carrierCode: text().notNull(), number: text().notNull() },
+	(table) => [primaryKey({ columns: [table.otherNumber, table.carrierCode, table.number] })],
+);
+
+export const sources = pgTable("sources", {
+	name: text().primaryKey(),
+	/** Why its last poll failed. Null while it works. */
+	problem: text(),
+	failingSince: instant(),
+	/** When it last answered, also with "not modified". */
+	confirmedAt: instant(),
+	importedAt: instant(),
+	/** How many flights its last import held. */
+	flights: integer().notNull().default(0),
+});
+
+/** The boards that a source has put flights on, and the span of their scheduled times. */
+export const coverage = pgTable(
+	"coverage",
+	{
+		source: text().notNull(),
+		airportId: text().notNull(),
+		direction: text({ enum: DIRECTIONS }).notNull(),
+		live: boolean().notNull(),
+		earliest: instant().notNull(),
+		latest: instant().notNull(),
+	},
+	(table) => [primaryKey({ columns: [table.source, table.airportId, table.direction] })],
+);
