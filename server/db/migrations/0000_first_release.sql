@@ -33,6 +33,16 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "coverage" (
+	"source" text NOT NULL,
+	"airport_id" text NOT NULL,
+	"direction" text NOT NULL,
+	"live" boolean NOT NULL,
+	"earliest" timestamp (3) with time zone NOT NULL,
+	"latest" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "coverage_source_airport_id_direction_pk" PRIMARY KEY("source","airport_id","direction")
+);
+--> statement-breakpoint
 CREATE TABLE "flights" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"carrier_code" text NOT NULL,
@@ -67,7 +77,26 @@ CREATE TABLE "flights" (
 	"live" boolean DEFAULT false NOT NULL,
 	"last_polled_at" timestamp (3) with time zone,
 	"listed" boolean NOT NULL,
-	"editor_id" uuid
+	"editor_id" uuid,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"reports" text,
+	"merged_into" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "number_links" (
+	"other_number" text NOT NULL,
+	"carrier_code" text NOT NULL,
+	"number" text NOT NULL,
+	CONSTRAINT "number_links_other_number_carrier_code_number_pk" PRIMARY KEY("other_number","carrier_code","number")
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"name" text PRIMARY KEY NOT NULL,
+	"problem" text,
+	"failing_since" timestamp (3) with time zone,
+	"confirmed_at" timestamp (3) with time zone,
+	"imported_at" timestamp (3) with time zone,
+	"flights" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "group_members" (
