@@ -105,6 +105,7 @@ CREATE TABLE "group_members" (
 	"trip_id" uuid NOT NULL,
 	"role" text NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
+	"seniority" integer GENERATED ALWAYS AS IDENTITY (sequence name "group_members_seniority_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	CONSTRAINT "group_members_group_id_user_id_pk" PRIMARY KEY("group_id","user_id"),
 	CONSTRAINT "group_members_tripId_unique" UNIQUE("trip_id")
 );
@@ -114,7 +115,19 @@ CREATE TABLE "groups" (
 	"invite_code" text NOT NULL,
 	"invite_expires_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_message_id" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "groups_inviteCode_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"channel_id" uuid NOT NULL,
+	"id" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client_id" text,
+	"text" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_channel_id_id_pk" PRIMARY KEY("channel_id","id"),
+	CONSTRAINT "messages_userId_channelId_clientId_unique" UNIQUE("user_id","channel_id","client_id")
 );
 --> statement-breakpoint
 CREATE TABLE "answered_edits" (
@@ -168,6 +181,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_groups_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answered_edits" ADD CONSTRAINT "answered_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_plans" ADD CONSTRAINT "leave_plans_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
