@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
 
+import { ReviewWatcher } from "@/features/account/ReviewWatcher";
 import { AlertWatcher } from "@/features/alerts/AlertWatcher";
 import { ChatWatcher } from "@/features/groups/ChatWatcher";
 import { tokenRefused$ } from "@/services/api";
@@ -15,6 +16,7 @@ export function Watchers() {
 		<>
 			<AlertWatcher />
 			<ChatWatcher />
+			<ReviewWatcher />
 		</>
 	);
 }

@@ -57,4 +57,5 @@ export const common: typeof english = {
 	"refusal.unauthorized": "Melde dich an, um fortzufahren",
 	"refusal.online_window_order": "Der Online-Check-in muss öffnen, bevor er schließt",
 	"refusal.desk_window_order": "Die Schalter müssen öffnen, bevor sie schließen",
+	"common.shareFailed": "Dieses Gerät kann nicht teilen. Gib dies selbst weiter: {text}",
 };

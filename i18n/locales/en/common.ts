@@ -55,4 +55,5 @@ export const common = {
 	"refusal.unauthorized": "Sign in to continue",
 	"refusal.online_window_order": "Online check-in must open before it closes",
 	"refusal.desk_window_order": "The desks must open before they close",
+	"common.shareFailed": "This device cannot share. Pass this on yourself: {text}",
 };

@@ -57,4 +57,5 @@ export const common: typeof english = {
 	"refusal.unauthorized": "Inicia sesión para continuar",
 	"refusal.online_window_order": "El check-in en línea debe abrir antes de cerrar",
 	"refusal.desk_window_order": "Los mostradores deben abrir antes de cerrar",
+	"common.shareFailed": "Este dispositivo no puede compartir. Envía esto tú: {text}",
 };
