@@ -145,6 +145,53 @@ CREATE TABLE "quotas" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"token_digest" text NOT NULL,
+	"platform" text NOT NULL,
+	CONSTRAINT "push_tokens_tokenDigest_unique" UNIQUE("token_digest")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "alerts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"event_id" uuid,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "flight_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "flight_events_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"flight_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"old_value" text,
+	"new_value" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "travellers" (
+	"trip_id" uuid PRIMARY KEY NOT NULL,
+	"told" jsonb NOT NULL,
+	"leave_now_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "watches" (
+	"flight_id" uuid PRIMARY KEY NOT NULL,
+	"seen" jsonb NOT NULL,
+	"shown" text,
+	"available" boolean NOT NULL,
+	"confirmed_at" timestamp (3) with time zone,
+	"polled_at" timestamp (3) with time zone NOT NULL,
+	"next_poll_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "leave_plans" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"trip_id" uuid NOT NULL,
@@ -184,6 +231,11 @@ ALTER TABLE "group_members" ADD CONSTRAINT "group_members_trip_id_trips_id_fk" F
 ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_groups_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answered_edits" ADD CONSTRAINT "answered_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flight_events" ADD CONSTRAINT "flight_events_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "travellers" ADD CONSTRAINT "travellers_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watches" ADD CONSTRAINT "watches_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_plans" ADD CONSTRAINT "leave_plans_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_flight_id_flights_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."flights"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -193,4 +245,9 @@ CREATE INDEX "flights_arr_airport_id_sched_arr_index" ON "flights" USING btree (
 CREATE INDEX "flights_carrier_code_number_date_index" ON "flights" USING btree ("carrier_code","number","date");--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "answered_edits_at_index" ON "answered_edits" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "alerts_user_id_position_index" ON "alerts" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "alerts_trip_id_index" ON "alerts" USING btree ("trip_id");--> statement-breakpoint
+CREATE INDEX "flight_events_flight_id_position_index" ON "flight_events" USING btree ("flight_id","position");--> statement-breakpoint
+CREATE INDEX "travellers_leave_now_at_index" ON "travellers" USING btree ("leave_now_at") WHERE "travellers"."leave_now_at" is not null;--> statement-breakpoint
+CREATE INDEX "watches_next_poll_at_index" ON "watches" USING btree ("next_poll_at") WHERE "watches"."next_poll_at" is not null;--> statement-breakpoint
 CREATE INDEX "trips_flight_id_index" ON "trips" USING btree ("flight_id");
