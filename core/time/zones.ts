@@ -96,16 +96,17 @@ const wallClock = (instant: Instant, zone: string): string => toInstant(wallCloc
 export const localDateOf = (instant: Instant, zone: string): LocalDate => wallClock(instant, zone).slice(0, 10);
 export const localTimeOf = (instant: Instant, zone: string): LocalTime => wallClock(instant, zone).slice(11, 16);
 
-/** Every moment at which the zone's clocks show this: none when they skip it, two when they repeat it. */
-export function instantsAt(date: LocalDate, time: LocalTime, zone: string): Instant[] {
-	const wall = Date.parse(`${date}T${time}:00Z`);
-	const before = offsetMinutes(wall - DAY, zone);
-	const after = offsetMinutes(wall + DAY, zone);
+/** Every moment at which the zone's clocks read `wallMs`: none when they skip it, two when they repeat it. */
+export function momentsAt(wallMs: number, zone: string): number[] {
+	const before = offsetMinutes(wallMs - DAY, zone);
+	const after = offsetMinutes(wallMs + DAY, zone);
 	return (before === after ? [before] : [before, after])
-		.map((offset) => wall - offset * MINUTE)
-		.filter((ms) => wallClockMs(ms, zone) === wall)
-		.map(toInstant);
+		.map((offset) => wallMs - offset * MINUTE)
+		.filter((ms) => wallClockMs(ms, zone) === wallMs);
 }
+
+export const instantsAt = (date: LocalDate, time: LocalTime, zone: string): Instant[] =>
+	momentsAt(Date.parse(`${date}T${time}:00Z`), zone).map(toInstant);
 
 /** The first moment of a local day, also where the clocks skip midnight. */
 export function startOfLocalDay(date: LocalDate, zone: string): Instant {
