@@ -153,6 +153,20 @@ CREATE TABLE "push_tokens" (
 	CONSTRAINT "push_tokens_tokenDigest_unique" UNIQUE("token_digest")
 );
 --> statement-breakpoint
+CREATE TABLE "demo_state" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"feed_down_since" timestamp (3) with time zone,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sample_steps" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "sample_steps_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"flight_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"change" jsonb NOT NULL,
+	"held" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alerts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "alerts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
