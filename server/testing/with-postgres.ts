@@ -1,0 +1,13 @@
+/* Runs a command with TEST_DATABASE_URL naming a PostgreSQL that lives as long as it does. */
+import { spawnSync } from "node:child_process";
+
+import { startPostgres } from "./postgres";
+
+const [command, ...args] = process.argv.slice(2);
+const postgres = await startPostgres();
+const { status } = spawnSync(command, args, {
+	stdio: "inherit",
+	env: { ...process.env, TEST_DATABASE_URL: postgres.url },
+});
+postgres.stop();
+process.exitCode = status ?? 1;
