@@ -213,6 +213,7 @@ CREATE TABLE "leave_plans" (
 	"home_lon" double precision NOT NULL,
 	"home_label" text,
 	"home_time_zone" text,
+	"home_radius_km" double precision DEFAULT 0 NOT NULL,
 	"mode" text NOT NULL,
 	"travel_min" integer NOT NULL,
 	"typical_min" integer,
