@@ -14,6 +14,7 @@ import {
 	ranged,
 	text,
 } from "./fields";
+import { homeRadiusKm } from "./travel";
 
 /** A flight as its ticket gives it. Times are local at their airports. */
 export const manualFlight = z.strictObject({
@@ -63,6 +64,7 @@ export const leavePlanInput = z.strictObject({
 	homeLat: latitude,
 	homeLon: longitude,
 	homeLabel: text(200).nullish(),
+	homeRadiusKm: homeRadiusKm.optional(),
 	mode: z.enum(TRAVEL_MODES),
 	bufferMin: ranged(RANGES.bufferMin),
 	/** Left out, the server estimates it. */

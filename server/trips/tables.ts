@@ -37,6 +37,7 @@ export const leavePlans = pgTable("leave_plans", {
 	homeLon: doublePrecision().notNull(),
 	homeLabel: text(),
 	homeTimeZone: text(),
+	homeRadiusKm: doublePrecision().notNull().default(0),
 	mode: text({ enum: TRAVEL_MODES }).notNull(),
 	travelMin: integer().notNull(),
 	typicalMin: integer(),
