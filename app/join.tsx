@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { JoinScreen as default } from "@/features/groups/JoinScreen";

@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { SettingsScreen as default } from "@/features/account/SettingsScreen";

@@ -74,16 +74,16 @@ export async function buildApp(ctx: Context, { subjects, webDir, extend }: AppOp
 
 	await app.register(
 		async (api: Api) => {
+			api.addHook("onRequest", (_request, reply, done) => {
+				reply.header("cache-control", "no-store").header(SERVER_TIME_HEADER, clock.ms());
+				done();
+			});
 			await api.register(rateLimit, {
 				max: config.RATE_LIMIT,
 				timeWindow: MINUTE,
 				errorResponseBuilder: (_request, { ttl }) => tooOften(ttl),
 			});
 			await api.register(compress, { encodings: ["gzip"], globalDecompression: false });
-			api.addHook("onRequest", (_request, reply, done) => {
-				reply.header("cache-control", "no-store").header(SERVER_TIME_HEADER, clock.ms());
-				done();
-			});
 			await guardAccess(api, ctx);
 			answerRepeatsOnce(api, ctx);
 			for (const subject of [basics, ...subjects]) await api.register(async (scope: Api) => subject(scope, ctx));

@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { GroupScreen as default } from "@/features/groups/GroupScreen";
