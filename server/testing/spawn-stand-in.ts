@@ -11,7 +11,8 @@ export async function spawnStandIn(env = {}) {
 		stdio: ["pipe", "pipe", "inherit"],
 	});
 	const exited = once(child, "exit");
-	const [line] = await Promise.race([once(createInterface(child.stdout), "line"), exited]);
+	const lines = createInterface(child.stdout);
+	const [line] = await Promise.race([once(lines, "line"), exited]);
 	if (typeof line !== "string") throw new Error("The stand-in server did not start");
 	const { url } = JSON.parse(line);
 	return {
@@ -22,6 +23,7 @@ export async function spawnStandIn(env = {}) {
 				headers: { "content-type": "application/json" },
 				body: JSON.stringify(faults),
 			}),
+		restart: () => child.kill("SIGHUP") && once(lines, "line"),
 		async close() {
 			child.stdin.end();
 			await exited;

@@ -1,6 +1,7 @@
 /*
  * The real server in memory, as a process for the app's tests. It prints its address as one line of JSON, and ends
- * when its input closes. `POST /stand-in { fail, delayMs }` makes the app's calls fail or wait; `{}` heals it.
+ * when its input closes. SIGHUP restarts it on the same database.
+ * `POST /stand-in { fail, delayMs }` makes the app's calls fail or wait; `{}` heals it.
  * `fail` is a status code, "drop" (the connection breaks) or "drop-reply" (it breaks after the work is done).
  */
 import { setTimeout as wait } from "node:timers/promises";
@@ -28,4 +29,5 @@ const server = await startTestServer({
 	},
 });
 console.log(JSON.stringify({ url: server.url }));
+process.on("SIGHUP", () => server.restart().then(() => console.log("restarted")));
 process.stdin.on("end", () => server.close().finally(() => process.exit())).resume();
