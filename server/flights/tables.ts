@@ -1,5 +1,6 @@
 import { DIRECTIONS } from "@flight-planner/core/board/types";
 import { PHASES } from "@flight-planner/core/flights/types";
+import { isNotNull } from "drizzle-orm";
 import { boolean, date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../db/columns";
@@ -57,6 +58,7 @@ export const flights = pgTable(
 		index().on(table.depAirportId, table.schedDep),
 		index().on(table.arrAirportId, table.schedArr),
 		index().on(table.carrierCode, table.number, table.date),
+		index().on(table.mergedInto).where(isNotNull(table.mergedInto)),
 	],
 );
 

@@ -1,0 +1,69 @@
+/* Turns a file's rows into one listing for each flight that it names. */
+import { groupBy } from "./group-by";
+import { compactNumber, displayNumber } from "./numbers";
+import type { FlightRecord, SkippedRow } from "./record";
+import { layOver, sameValue } from "./report";
+import { dayOf, isTimed, type Places } from "./timing";
+
+export type Row = { row: number; record: FlightRecord };
+
+/** Its `record` says which flight it is. */
+export type Listing = Row & {
+	/** What to merge: successive messages, oldest first, or the one row. */
+	messages: FlightRecord[];
+	/** The day of departure, or NaN when it has only a key. */
+	day: number;
+};
+
+const scheduledAt = ({ schedDep, schedArr, arrAirportId }: FlightRecord): string =>
+	schedDep ?? `${schedArr} ${arrAirportId}`;
+
+const flightNamedBy = ({ record }: Row): string =>
+	`${compactNumber(record)} ${record.depAirportId} ${
+		record.sourceKey && (record.reportedAt || !(record.schedDep ?? record.schedArr))
+			? record.sourceKey
+			: scheduledAt(record)
+	}`;
+
+const disagree = (a: FlightRecord, b: FlightRecord): boolean =>
+	(Object.keys(a) as (keyof FlightRecord)[]).some(
+		(name) => name !== "sourceKey" && a[name] !== undefined && b[name] !== undefined && !sameValue(a[name], b[name]),
+	);
+
+/**
+ * One record from rows that repeat a flight. The last row holds, but an operating row holds over a cancelled one: a
+ * traveller who is wrongly told to stay at home misses the flight.
+ */
+function combine(rows: Row[], skip: (row: SkippedRow) => void): Row {
+	const stamped = rows.some(({ record }) => record.reportedAt);
+	const operating = stamped ? undefined : rows.findLast(({ record }) => record.phase && record.phase !== "cancelled");
+	const kept = (rows.at(-1)?.record.phase === "cancelled" && operating ? operating : rows.at(-1)) as Row;
+	const record = { ...kept.record };
+	for (const other of rows) {
+		if (stamped || !disagree(other.record, kept.record)) layOver(record, other.record);
+		else {
+			const reason = `${displayNumber(record)} is listed at the same time in row ${kept.row} with other values, which were used`;
+			skip({ row: other.row, reason });
+		}
+	}
+	return { row: kept.row, record: layOver(record, kept.record) };
+}
+
+export function listingsOf(rows: Row[], places: Places, skip: (row: SkippedRow) => void): Listing[] {
+	const listing = (row: number, record: FlightRecord, messages: FlightRecord[]): Listing => ({
+		row,
+		record,
+		messages,
+		day: isTimed(record) ? dayOf(record, places) : NaN,
+	});
+	return Array.from(groupBy(rows, flightNamedBy).values(), (group): Listing => {
+		const [{ row, record }] = group;
+		if (group.length === 1) return listing(row, record, [record]);
+		const steps = [...groupBy(group, (each) => each.record.reportedAt ?? "")]
+			.sort(([a], [b]) => (a < b ? -1 : 1))
+			.map(([, repeats]) => combine(repeats, skip));
+		const messages = steps.map((step) => step.record);
+		const last = steps.at(-1) ?? { row, record };
+		return listing(last.row, steps.length === 1 ? last.record : messages.reduce(layOver, { ...record }), messages);
+	});
+}

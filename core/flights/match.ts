@@ -1,0 +1,63 @@
+/* Which stored flight a record is about. Both already share a number and the origin. */
+import { DAY, HOUR } from "../time/units";
+import { compactNumber } from "./numbers";
+import type { FlightRecord } from "./record";
+import { type FedFlight, givesStatus, operatingNumbers, reportBy } from "./report";
+import { hasLeft } from "./status";
+import { dateOfDay, dayOf, gapMs, isTimed, type Places, sameTime, shareAnEnd } from "./timing";
+
+/** How many days a source can move a flight that it names by a key. */
+export const MAX_MOVE_DAYS = 3;
+/** Two sources' times for one flight may differ by this much before either counts as a retiming. */
+const NEAR_MS = 3 * HOUR;
+/** Further across midnight than this, a time is more likely the next day's flight. */
+const ACROSS_MIDNIGHT_MS = 6 * HOUR;
+/** A complete timetable would otherwise withdraw the flight, so it may move it further. */
+const ACROSS_MIDNIGHT_IN_TIMETABLE_MS = 12 * HOUR;
+
+export type Matching = { source: string; replace: boolean; places: Places };
+
+/** The numbers that a record gives for the operation itself. */
+export function numbersOf(record: FlightRecord): string[] {
+	const own = compactNumber(record);
+	if (!record.operatedAs && !record.aliases?.length) return [own];
+	return [own, ...(record.operatedAs ? [record.operatedAs] : []), ...(record.aliases ?? [])];
+}
+
+/** Lower is likelier, and Infinity rules the flight out. Below zero the source's key or the very time agrees. */
+export function matchCost(record: FlightRecord, flight: FedFlight, { source, replace, places }: Matching): number {
+	const own = reportBy(flight, source, record);
+	const bothKeyed = Boolean(record.sourceKey && own?.sourceKey);
+	const sameKey = bothKeyed && own?.sourceKey === record.sourceKey;
+	if (!isTimed(record)) return sameKey ? -7 : Infinity;
+
+	const elsewhere = record.arrAirportId !== flight.arrAirportId;
+	if (own && sameTime(record, own) && (record.schedDep || !elsewhere)) return sameKey ? -7 : elsewhere ? -4 : -5;
+	const ownGap = own ? gapMs(record, { ...own, depAirportId: flight.depAirportId }, places) : Infinity;
+	const gap = Math.min(gapMs(record, flight, places), ownGap);
+	// A key that comes round again after its flight has left names the next day's.
+	if (sameKey) return hasLeft(flight) && gap > DAY / 2 ? Infinity : -6;
+	if (bothKeyed) return Infinity;
+
+	const operating = operatingNumbers(flight);
+	if (!own && !numbersOf(record).some((number) => operating.includes(number)))
+		return gap <= NEAR_MS && !elsewhere ? gap : Infinity;
+	if (gap === 0) return elsewhere ? -2 : -3;
+	const cost = elsewhere ? gap + 2 * DAY : gap;
+	if (gap <= NEAR_MS) return cost;
+	if (!shareAnEnd(record, flight) && !own) return gap <= 2 * NEAR_MS ? cost : Infinity;
+	// A board that has moved on shows the evening's flight without the morning's.
+	if (hasLeft(flight) && (own || givesStatus(record))) return Infinity;
+	if (gap <= ACROSS_MIDNIGHT_MS || dateOfDay(dayOf(record, places)) === flight.date) return cost;
+	return replace && own && gap <= ACROSS_MIDNIGHT_IN_TIMETABLE_MS ? cost + DAY : Infinity;
+}
+
+/** How far apart two stored flights are that may be one, or Infinity when they are not. */
+export function twinGap(a: FedFlight, b: FedFlight, places: Places): number {
+	if (a.id === b.id || a.depAirportId !== b.depAirportId || a.arrAirportId !== b.arrAirportId) return Infinity;
+	if (a.reports.some((report) => reportBy(b, report.source, report))) return Infinity;
+	const names = (one: FedFlight, other: FedFlight) =>
+		operatingNumbers(other).some((number) => one.codeshares.includes(number) || operatingNumbers(one).includes(number));
+	const gap = names(a, b) || names(b, a) ? gapMs(a, b, places) : Infinity;
+	return gap <= NEAR_MS ? gap : Infinity;
+}
