@@ -202,6 +202,7 @@ CREATE TABLE "watches" (
 	"shown" text,
 	"available" boolean NOT NULL,
 	"confirmed_at" timestamp (3) with time zone,
+	"manual_origin" text,
 	"polled_at" timestamp (3) with time zone NOT NULL,
 	"next_poll_at" timestamp (3) with time zone
 );
@@ -258,6 +259,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "flights_dep_airport_id_sched_dep_index" ON "flights" USING btree ("dep_airport_id","sched_dep");--> statement-breakpoint
 CREATE INDEX "flights_arr_airport_id_sched_arr_index" ON "flights" USING btree ("arr_airport_id","sched_arr");--> statement-breakpoint
 CREATE INDEX "flights_carrier_code_number_date_index" ON "flights" USING btree ("carrier_code","number","date");--> statement-breakpoint
+CREATE INDEX "flights_merged_into_index" ON "flights" USING btree ("merged_into") WHERE "flights"."merged_into" is not null;--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "answered_edits_at_index" ON "answered_edits" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_position_index" ON "alerts" USING btree ("user_id","position");--> statement-breakpoint
@@ -265,4 +267,5 @@ CREATE INDEX "alerts_trip_id_index" ON "alerts" USING btree ("trip_id");--> stat
 CREATE INDEX "flight_events_flight_id_position_index" ON "flight_events" USING btree ("flight_id","position");--> statement-breakpoint
 CREATE INDEX "travellers_leave_now_at_index" ON "travellers" USING btree ("leave_now_at") WHERE "travellers"."leave_now_at" is not null;--> statement-breakpoint
 CREATE INDEX "watches_next_poll_at_index" ON "watches" USING btree ("next_poll_at") WHERE "watches"."next_poll_at" is not null;--> statement-breakpoint
+CREATE INDEX "watches_manual_origin_index" ON "watches" USING btree ("manual_origin") WHERE "watches"."manual_origin" is not null;--> statement-breakpoint
 CREATE INDEX "trips_flight_id_index" ON "trips" USING btree ("flight_id");
