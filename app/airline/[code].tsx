@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { AirlineScreen as default } from "@/features/airports/AirlineScreen";

@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { AirportScreen as default } from "@/features/airports/AirportScreen";

@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { CountryScreen as default } from "@/features/airports/CountryScreen";

@@ -1,55 +1,91 @@
 import { codesOf, unpackAirport } from "./airport-row";
 import type { ReferenceData } from "./data";
 import { distanceKm } from "./distance";
+import { fold } from "./fold";
+import { airportSearch } from "./search";
 import type { Airline, Airport, Directory } from "./types";
 
-function once<T>(make: () => T): () => T {
-	let made: T | undefined;
+function once<Value>(make: () => Value): () => Value {
+	let made: Value | undefined;
 	return () => (made ??= make());
 }
 
+function unpackAirline(row: string, checkin: ReferenceData["checkin"]): Airline {
+	const [iata, icao, country, name = "", shared] = row.split("|");
+	const code = (shared ? icao : iata || icao) ?? "";
+	return {
+		code,
+		iata: iata || null,
+		icao: icao || null,
+		name,
+		countryCode: country || null,
+		checkin: checkin[code] ?? null,
+	};
+}
+
+/** Nothing is unpacked or indexed until a look-up needs it. */
 export function createDirectory(data: ReferenceData): Directory {
-	const airports = once(() => data.airports.map((row) => unpackAirport(row, data.regions)));
-	const byCode = once(
-		() => new Map(data.airports.flatMap((row, at) => codesOf(row).map((code) => [code, airports()[at] as Airport]))),
-	);
-	const airlines = once(() =>
-		data.airlines.map((row): Airline => {
-			const [code = "", iata, icao, country, name = ""] = row.split("|");
-			return {
-				code,
-				iata: iata || (code.length === 2 ? code : null),
-				icao: icao || null,
-				name,
-				countryCode: country || null,
-				checkin: data.checkin[code] ?? null,
-			};
-		}),
-	);
+	const rows = data.airports;
+	const unpacked: Airport[] = [];
+	const airportAt = (row: number) => (unpacked[row] ??= unpackAirport(rows[row] ?? "", data.regions));
+	const airports = once(() => rows.map((_, row) => airportAt(row)));
+
+	// Filled only as far as look-ups have had to go, which for a busy airport is not far.
+	const rowByCode = new Map<string, number>();
+	let indexed = 0;
+	function airport(anyCase: string): Airport | undefined {
+		const code = anyCase.toUpperCase();
+		for (; !rowByCode.has(code) && indexed < rows.length; indexed++) {
+			for (const own of codesOf(rows[indexed] ?? "")) rowByCode.set(own, indexed);
+		}
+		const row = rowByCode.get(code);
+		return row === undefined ? undefined : airportAt(row);
+	}
+
+	function busiestAirports(limit: number, countryCode?: string): Airport[] {
+		const found: Airport[] = [];
+		for (let row = 0; row < rows.length && found.length < limit && airportAt(row).scheduled; row++) {
+			if (!countryCode || airportAt(row).countryCode === countryCode) found.push(airportAt(row));
+		}
+		return found;
+	}
+
+	const airlines = once(() => data.airlines.map((row) => unpackAirline(row, data.checkin)));
+	// Reversed, so that the first airline with a code keeps it.
 	const airlineByCode = once(
-		() => new Map(airlines().flatMap((airline) => [airline.code, airline.icao].map((code) => [code, airline]))),
+		() =>
+			new Map(
+				airlines()
+					.flatMap((airline) => [airline.code, airline.icao].map((code) => [code, airline] as const))
+					.reverse(),
+			),
 	);
+
+	const countries = new Map(data.countries.map((country) => [country.code, country]));
+	const foldedCountries: Record<string, string> = {};
+	const search = airportSearch({
+		rows,
+		airportAt,
+		countryWords: (code) => (foldedCountries[code] ??= fold(Object.values(countries.get(code)?.names ?? {}).join(" "))),
+	});
+
 	return {
 		version: data.version,
 		airports,
 		airlines,
-		airport: (code) => byCode().get(code.toUpperCase()),
+		airport,
 		airline: (code) => airlineByCode().get(code.toUpperCase()),
-		country: (code) => data.countries.find((country) => country.code === code.toUpperCase()),
-		countryName: (code) => data.countries.find((country) => country.code === code)?.name ?? code,
-		busiestAirports: (limit) => airports().slice(0, limit),
+		country: (code) => countries.get(code.toUpperCase()),
+		countryName: (code, language) => countries.get(code.toUpperCase())?.names[language] ?? code,
+		languageName: (code, language) => data.languages[code]?.[language] ?? code,
 		expressTrains: (airportId) => data.expressTrains.filter((train) => train.airportId === airportId),
-		searchAirports: (query, limit = 20) => {
-			const exact = byCode().get(query.trim().toUpperCase());
-			const named = airports().filter(
-				(airport) => airport !== exact && `${airport.name} ${airport.city}`.toLowerCase().includes(query.toLowerCase()),
-			);
-			return [...(exact ? [exact] : []), ...named].slice(0, limit);
-		},
+		searchAirports: (query, limit = 20) => search(query, limit),
+		busiestAirports,
 		nearestAirports: (position, limit = 5) =>
-			airports()
-				.filter((airport) => airport.scheduled)
-				.sort((a, b) => distanceKm(position, a) - distanceKm(position, b))
-				.slice(0, limit),
+			busiestAirports(Infinity)
+				.map((near) => ({ near, km: distanceKm(position, near) }))
+				.sort((a, b) => a.km - b.km)
+				.slice(0, limit)
+				.map(({ near }) => near),
 	};
 }

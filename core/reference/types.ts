@@ -16,7 +16,7 @@ export type Airport = Position & {
 	defaultDomesticCheckinMin: number;
 	defaultIntlCheckinMin: number;
 	scheduled: boolean;
-	/** How busy it is, from 0 to 10,000. */
+	/** How busy it is, from 0 to 10,000: roughly its yearly passengers in ten thousands. */
 	rank: number;
 };
 
@@ -42,9 +42,11 @@ export type Airline = {
 	checkin: { domestic: CheckinRule; international: CheckinRule } | null;
 };
 
+export type Names = Record<Language, string>;
+
 export type Country = {
 	code: string;
-	name: string;
+	names: Names;
 	currencies: string[];
 	callingCodes: number[];
 	languages: string[];
@@ -75,6 +77,7 @@ export type Directory = {
 	country: (code: string) => Country | undefined;
 	/** The code itself where it is unknown. */
 	countryName: (code: string, language: Language) => string;
+	languageName: (code: string, language: Language) => string;
 	expressTrains: (airportId: string) => ExpressTrain[];
 	/** Best first. */
 	searchAirports: (query: string, limit?: number) => Airport[];
