@@ -5,6 +5,9 @@ import { fold } from "./fold";
 import { airportSearch } from "./search";
 import type { Airline, Airport, Directory } from "./types";
 
+const MAX_QUERY_LENGTH = 80;
+const SHORT_NAMES: Record<string, string> = { GB: "UK", US: "USA", AE: "UAE" };
+
 function once<Value>(make: () => Value): () => Value {
 	let made: Value | undefined;
 	return () => (made ??= make());
@@ -62,12 +65,19 @@ export function createDirectory(data: ReferenceData): Directory {
 	);
 
 	const countries = new Map(data.countries.map((country) => [country.code, country]));
-	const foldedCountries: Record<string, string> = {};
-	const search = airportSearch({
-		rows,
-		airportAt,
-		countryWords: (code) => (foldedCountries[code] ??= fold(Object.values(countries.get(code)?.names ?? {}).join(" "))),
-	});
+	const foldedNames: Record<string, string> = {};
+	const countryWords = (code: string) =>
+		(foldedNames[code] ??= fold([...Object.values(countries.get(code)?.names ?? {}), SHORT_NAMES[code]].join(" ")));
+	const search = airportSearch({ rows, airportAt, countryWords });
+
+	/** A country's whole name finds its busiest airports. */
+	function searchAirports(query: string, limit = 20): Airport[] {
+		const phrase = fold(query.slice(0, MAX_QUERY_LENGTH));
+		const found = search(phrase, limit);
+		const isNamed = (name: string) => name.length === phrase.length && fold(name) === phrase;
+		const country = data.countries.find(({ names }) => isNamed(names.en) || isNamed(names.de) || isNamed(names.es));
+		return country ? [...new Set([...busiestAirports(limit, country.code), ...found])].slice(0, limit) : found;
+	}
 
 	return {
 		version: data.version,
@@ -79,7 +89,7 @@ export function createDirectory(data: ReferenceData): Directory {
 		countryName: (code, language) => countries.get(code.toUpperCase())?.names[language] ?? code,
 		languageName: (code, language) => data.languages[code]?.[language] ?? code,
 		expressTrains: (airportId) => data.expressTrains.filter((train) => train.airportId === airportId),
-		searchAirports: (query, limit = 20) => search(query, limit),
+		searchAirports,
 		busiestAirports,
 		nearestAirports: (position, limit = 5) =>
 			busiestAirports(Infinity)

@@ -3,14 +3,16 @@ import { fold } from "./fold";
 import { patternFinder, rowScanner, wordFinder } from "./row-scan";
 import type { Airport } from "./types";
 
-const MAX_QUERY_LENGTH = 80;
 /** A shorter word is one slip away from too many others. */
 const MIN_TYPO_LENGTH = 4;
+/** A typo's guess that scores this many times lower than the best guess is not looked for. */
+const UNLIKELY = 200;
+const WELL_KNOWN_RANK = 100;
 /** Words that people add and that tell no two airports apart. */
 const FILLERS = ["airport", "international", "intl", "flughafen", "aeropuerto", "aeroport", "aeroporto"];
 
 /** How well an airport fits multiplies how busy it is: "bari" gives Bari before Bariloche, "bar" Barcelona first. */
-const FIT = { place: 24, words: 6, placeStart: 3, wordStarts: 1 };
+const FIT = { place: 40, words: 6, placeStart: 3, wordStarts: 1 };
 
 export type Searchable = {
 	/** Busiest first, with the scheduled ones before all others. */
@@ -20,7 +22,7 @@ export type Searchable = {
 	countryWords: (countryCode: string) => string;
 };
 
-/** An airport's folded words: " london , lon , londres ," and " london heathrow airport lhr egll ...". */
+/** An airport's folded words: the places it serves, as ", london , lon , londres ,", and all of them. */
 type Words = { places: string; all: string };
 
 /** A pattern for the start of a word with one letter wrong, missing, extra, or swapped with the next. */
@@ -43,81 +45,97 @@ function termsOf(phrase: string): string[] {
 	return terms.length > 0 ? terms : words;
 }
 
-/** The best few rows so far. Of two with one score, the busier came first and stays first. */
+type Match = { row: number; score: number; fit: number };
+
+/** The best few matches so far. Of two with one score, the busier came first and stays first. */
 function shortlist(limit: number) {
-	const best: { row: number; score: number }[] = [];
-	return {
-		rows: () => best.map(({ row }) => row),
-		toBeat: () => best[limit - 1]?.score ?? 0,
-		add(row: number, score: number) {
-			if (score <= this.toBeat() || best.some((entry) => entry.row === row)) return;
-			const at = best.findIndex((entry) => entry.score < score);
-			best.splice(at < 0 ? best.length : at, 0, { row, score });
-			best.splice(limit);
-		},
-	};
+	const matches: Match[] = [];
+	const toBeat = () => matches[limit - 1]?.score ?? 0;
+	function add(match: Match): void {
+		if (match.score <= toBeat() || matches.some(({ row }) => row === match.row)) return;
+		const at = matches.findIndex(({ score }) => score < match.score);
+		matches.splice(at < 0 ? matches.length : at, 0, match);
+		matches.splice(limit);
+	}
+	return { matches, toBeat, add };
 }
 
-/** An exact code first, then by fit and size. One typo is forgiven where no scheduled airport fits without. */
+/** Searches by a folded phrase. An exact code comes first, then the others by fit and size, then those a typo away. */
 export function airportSearch({ rows, airportAt, countryWords }: Searchable) {
 	const scan = rowScanner(rows);
 	const words: Words[] = [];
 	const rowAt = (row: number) => rows[row] ?? "";
-	const weightOf = (row: number) => rankOf(rowAt(row)) + 0.5;
-	const isScheduled = (row: number) => !rowAt(row).endsWith("|");
+	const rankAt = (row: number) => rankOf(rowAt(row));
+	const matchOf = (row: number, fit: number): Match => ({ row, fit, score: (rankAt(row) + 0.5) * fit });
+	const bestCase = (row: number) => matchOf(row, FIT.place).score;
 
 	function readWords(row: number): Words {
 		const { city, name, countryCode } = airportAt(row);
-		const places = ` ${[fold(city), ...keywordsOf(rowAt(row))].join(" , ")} ,`;
+		const places = `, ${[fold(city), ...keywordsOf(rowAt(row))].join(" , ")} ,`;
 		const own = fold(`${name} ${codesOf(rowAt(row)).join(" ")}`);
-		return { places: `,${places}`, all: `${places} ${own} , ${countryWords(countryCode)} ` };
+		return { places, all: `${places} ${own} , ${countryWords(countryCode)} ` };
 	}
 	const wordsAt = (row: number) => (words[row] ??= readWords(row));
 
-	return (query: string, limit: number): Airport[] => {
-		const phrase = fold(query.slice(0, MAX_QUERY_LENGTH));
+	function rowOfCode(term: string): number | undefined {
+		if (term.length < 3 || term.length > 4) return undefined;
+		let named: number | undefined;
+		scan(
+			wordFinder(term, true),
+			() => named === undefined,
+			(row) => (named = codesOf(rowAt(row)).includes(term.toUpperCase()) ? row : undefined),
+		);
+		return named;
+	}
+
+	function asTyped(phrase: string, terms: string[], limit: number): Match[] {
+		const found = shortlist(limit);
+		const [first = ""] = terms;
+		const coded = terms.length === 1 ? rowOfCode(first) : undefined;
+		// "kos" is the code of Sihanoukville, but "kos airport" is on Kos.
+		if (coded !== undefined) found.add(matchOf(coded, phrase === first ? Infinity : FIT.place));
+
+		const place = `, ${terms.join(" ")}`;
+		const starts = terms.map((term) => ` ${term}`);
+		function fitOf({ places, all }: Words): number {
+			if (!starts.every((start) => all.includes(start))) return 0;
+			if (places.includes(`${place} ,`) || places.includes(`, ${phrase} ,`)) return FIT.place;
+			if (phrase.length > 2 && starts.every((start) => all.includes(`${start} `))) return FIT.words;
+			return places.includes(place) ? FIT.placeStart : FIT.wordStarts;
+		}
+		scan(
+			wordFinder(first),
+			(row) => bestCase(row) > found.toBeat(),
+			(row) => found.add(matchOf(row, fitOf(wordsAt(row)))),
+		);
+		return found.matches;
+	}
+
+	function oneTypoAway(terms: string[], limit: number): Match[] {
+		const found = shortlist(limit);
+		const patterns = terms.map((term) => (term.length < MIN_TYPO_LENGTH ? `\\b${term}` : withOneTypo(term)));
+		const nearly = patterns.map((pattern) => new RegExp(pattern));
+		const place = new RegExp(`, ${patterns.join(" ")} ,`);
+		function fitOf({ places, all }: Words): number {
+			const slips = nearly.filter((_, at) => !all.includes(` ${terms[at]}`));
+			if (slips.length !== 1 || !slips[0]?.test(all)) return 0;
+			return place.test(places) ? FIT.place : FIT.wordStarts;
+		}
+		const wanted = (row: number) =>
+			rankAt(row) > 0 && bestCase(row) > Math.max(found.toBeat(), (found.matches[0]?.score ?? 0) / UNLIKELY);
+		scan(patternFinder(patterns[0] ?? ""), wanted, (row) => found.add(matchOf(row, fitOf(wordsAt(row)))));
+		return found.matches;
+	}
+
+	return (phrase: string, limit: number): Airport[] => {
 		if (phrase === "" || limit < 1) return [];
 		const terms = termsOf(phrase);
-		const [first = ""] = terms;
-		const place = `, ${terms.join(" ")}`;
-		const found = shortlist(limit);
-		const canStillPlace = (row: number) => weightOf(row) * FIT.place > found.toBeat();
-
-		if (terms.length === 1 && (first.length === 3 || first.length === 4)) {
-			const code = first.toUpperCase();
-			let named = false;
-			const check = (row: number) => (named = codesOf(rowAt(row)).includes(code)) && found.add(row, Infinity);
-			scan(wordFinder(first, true), () => !named, check);
+		const matches = asTyped(phrase, terms, limit);
+		// "changha" starts tiny Changhai, and is more likely a slip for Changsha.
+		const convincing = matches.some(({ row, fit }) => rankAt(row) >= (fit >= FIT.words ? 1 : WELL_KNOWN_RANK));
+		if (!convincing && matches.length < limit && terms.some((term) => term.length >= MIN_TYPO_LENGTH)) {
+			matches.push(...oneTypoAway(terms, limit));
 		}
-
-		const starts = terms.map((term) => ` ${term}`);
-		scan(wordFinder(first), canStillPlace, (row) => {
-			const { places, all } = wordsAt(row);
-			if (!starts.every((start) => all.includes(start))) return;
-			const fit = places.includes(`${place} ,`)
-				? FIT.place
-				: phrase.length > 2 && starts.every((start) => all.includes(`${start} `))
-					? FIT.words
-					: places.includes(place)
-						? FIT.placeStart
-						: FIT.wordStarts;
-			found.add(row, weightOf(row) * fit);
-		});
-
-		if (!found.rows().some(isScheduled) && terms.some((term) => term.length >= MIN_TYPO_LENGTH)) {
-			const patternOf = (term: string) => (term.length < MIN_TYPO_LENGTH ? `\\b${term}` : withOneTypo(term));
-			const exact = found.rows();
-			const near = shortlist(limit);
-			const wanted = (row: number) => isScheduled(row) && weightOf(row) * FIT.place > near.toBeat();
-			scan(patternFinder(patternOf(first)), wanted, (row) => {
-				const { places, all } = wordsAt(row);
-				const [slip, ...more] = terms.filter((term) => !all.includes(` ${term}`));
-				if (!slip || more.length > 0 || !new RegExp(patternOf(slip)).test(all)) return;
-				const whole = new RegExp(`, ${terms.map((term) => (term === slip ? patternOf(term) : term)).join(" ")} ,`);
-				near.add(row, weightOf(row) * (whole.test(places) ? FIT.place : FIT.wordStarts));
-			});
-			return [...exact, ...near.rows()].slice(0, limit).map(airportAt);
-		}
-		return found.rows().map(airportAt);
+		return [...new Set(matches.map(({ row }) => row))].slice(0, limit).map(airportAt);
 	};
 }

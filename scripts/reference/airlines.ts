@@ -9,9 +9,10 @@ const TRADING_AS = /.*\b(?:d\/b\/a\/?|t\/a|dba|trading as)\s+/i;
 const LEGAL_FORMS =
 	"ltd|ltda|limited|inc|llc|l\\.l\\.c|lp|plc|p\\.l\\.c|co|corp|corporation|company|holdings?|group|public|pty|pte|pvt|private|" +
 	"gmbh|kg|ag|ab|as|a\\.s|a/s|aps|oyj?|oü|nv|n\\.v|bv|b\\.v|sa|s\\.a|s\\.a\\.[cseu]|sas|de c\\.?v|s\\.?p\\.?a|s\\.?r\\.?[lo]|s\\.l|" +
-	"sia|uab|kft|sp\\. z\\.?o\\.o|sdn|bhd|berhad|pt|[cop]?jsc|joint stock|limited liability|soc|dac|fze|d\\.o\\.o";
+	"sia|uab|kft|sp\\. z\\.?o\\.o|sdn|bhd|berhad|pt|[cop]?jsc|joint(?: stock)?|open|closed|c\\.a|hf|ou|llp|aircompany|limited liability|soc|dac|fze|d\\.o\\.o";
 const TRAILING_FORMS = new RegExp(`(?:[ ,]+(?:${LEGAL_FORMS})\\.?)+$`, "i");
-const LEADING_FORM = /^(?:[COP]?JSC|LLC|PT\.?|(?:Closed |Open )?Joint Stock Company|Limited Liability Company) /i;
+const LEADING_FORM =
+	/^(?:[COP]?JSC|LLC|PT\.?|(?:Closed |Open )?Joint Stock Company|Limited Liability Company|P\.T\.|Air ?company|The Airline) /i;
 
 /** The sources give legal names: "Sun Country Inc d/b/a Sun Country Airlines", "Aegean Airlines, S.A.". */
 export const tradingName = (legal: string): string =>
@@ -47,6 +48,7 @@ export function buildAirlines(): string[] {
 	const listed = aircodesAirlines
 		// Booking systems have codes that start with 1, and railways and ferries have no ICAO code.
 		.filter(({ iata, icao }) => /^(?!1)[A-Z\d]{2}\*?$/.test(iata) && /^[A-Z]{3}$/.test(icao))
+		.filter(({ name }) => !/association/i.test(name))
 		.filter(({ icao }) => !own.some((entry) => entry.icao === icao))
 		.map(({ iata, icao, name }): Entry => {
 			const code = iata.slice(0, 2);
@@ -57,7 +59,10 @@ export function buildAirlines(): string[] {
 	listed.sort((a, b) => a.iata.localeCompare(b.iata, "en") || carriesFreight(a) - carriesFreight(b));
 
 	const taken = new Set<string>();
-	return [...own, ...listed].flatMap(({ iata, icao, country, name }) => {
+	const yields = ({ iata }: Entry) => Number(iata.endsWith("*"));
+	const ranked = [...own, ...listed].sort((a, b) => yields(a) - yields(b));
+	return ranked.flatMap(({ icao, country, name, ...entry }) => {
+		const iata = entry.iata.slice(0, 2);
 		const shared = iata !== "" && taken.has(iata);
 		if (shared && taken.has(icao)) return [];
 		taken.add(iata).add(icao);

@@ -4,9 +4,10 @@ import { fold } from "@flight-planner/core/reference/fold";
 import type { Position } from "@flight-planner/core/reference/types";
 import { type Airport as Listed, findAirports } from "airport-data-js";
 
-import { CLOSED, FIXES, SUCCESSORS } from "./corrections/airports";
+import { CLOSED, FIXES, NO_FLIGHTS, REASSIGNED, SUCCESSORS } from "./corrections/airports";
+import { CITIES, PLACES } from "./places";
 import { aircodesAirports, openTravel, openTravelZones, ourAirports } from "./sources";
-import { PLACES, rankFor, TRAFFIC } from "./traffic";
+import { rankFor, TRAFFIC } from "./traffic";
 
 /** Two sources that put a code further apart than this mean different airports. */
 const SAME_AIRPORT_KM = 120;
@@ -15,6 +16,9 @@ const SAME_SITE_KM = 8;
 
 const MILITARY =
 	/\b(air ?base|air force|afb|a[ab]|raf|naval|army|marine|military|air station|mcas|nas|base a[eé]r\w+)\b/i;
+
+const AIRFIELD =
+	/^(?!.*\b(metropolitan area|all airports|rail\w*)\b).*\b(air ?(port|field|strip|park|base)|a[eé]ro\w+|field|heliport)\b/i;
 
 const ourByCode = new Map(ourAirports.flatMap((row) => [row.ident, row.iata_code].map((code) => [code, row])));
 const aircodesByIata = new Map(aircodesAirports.map((row) => [row.iata, row]));
@@ -33,54 +37,58 @@ const placesIn = (text = ""): string[] =>
 		.map(clean)
 		.filter(Boolean);
 
-function merge(listed: Listed): AirportEntry {
-	const id = listed.iata || listed.icao;
-	const listedAt: Position = { lat: Number(listed.latitude), lon: Number(listed.longitude) };
-	const sameAirport = (position: Position) => distanceKm(position, listedAt) < SAME_AIRPORT_KM;
+const positionOf = (lat: number | string, lon: number | string): Position => ({ lat: Number(lat), lon: Number(lon) });
 
-	const travelRow = openTravel[listed.iata];
-	const travelAt = travelRow && { lat: travelRow.latitude, lon: travelRow.longitude };
-	const ourRow = ourByCode.get(id);
-	const ourAt = ourRow && { lat: Number(ourRow.latitude_deg), lon: Number(ourRow.longitude_deg) };
-	const travel = travelAt && sameAirport(travelAt) ? travelRow : undefined;
-	const our = ourAt && sameAirport(ourAt) ? ourRow : undefined;
-	const coded = travel || our || !travelRow ? aircodesByIata.get(listed.iata) : undefined;
-
-	const sites = [travel && travelAt, our && ourAt, listedAt].filter((site) => site !== undefined);
+/** What each source has under the listed airport's code. Codes get reused, so rows about another place are left out. */
+function sourcesOf(id: string, listedRow: Listed) {
+	const [travelRow, ourRow] = [REASSIGNED.includes(id) ? undefined : openTravel[id], ourByCode.get(id)];
+	const rows = {
+		travel: travelRow && { ...travelRow, at: positionOf(travelRow.latitude, travelRow.longitude) },
+		our: ourRow && { ...ourRow, at: positionOf(ourRow.latitude_deg, ourRow.longitude_deg) },
+		listed: { ...listedRow, at: positionOf(listedRow.latitude, listedRow.longitude) },
+	};
+	// The site that most sources agree on. In a tie, the newest source's.
+	const sites = Object.values(rows).flatMap((row) => row?.at ?? []);
 	const votes = (site: Position) => sites.filter((other) => distanceKm(site, other) < SAME_SITE_KM).length;
-	const position = sites.toSorted((a, b) => votes(b) - votes(a))[0] ?? listedAt;
+	const position = sites.toSorted((a, b) => votes(b) - votes(a))[0] ?? rows.listed.at;
 
-	const name = clean(travel?.name ?? our?.name ?? listed.airport);
-	const [city = name.replace(/( International| Regional| Municipal)? (Airport|Airfield|Airstrip)$/, ""), ...towns] = [
-		coded?.city,
-		travel?.city,
-		our?.municipality,
-	].flatMap(placesIn);
-	const countryCode = listed.country_code;
-	const scheduled =
-		listed.iata !== "" && (listed.scheduled_service === "TRUE" || our?.scheduled_service === "yes" || TRAFFIC.has(id));
-	const icao = [listed.icao, our?.gps_code, coded?.icao].find((code) => /^[A-Z]{4}$/.test(code ?? ""));
+	const here = <Row extends { at: Position }>(row?: Row) =>
+		row && distanceKm(row.at, position) < SAME_AIRPORT_KM ? row : undefined;
+	const [travel, our] = [here(rows.travel), here(rows.our)];
+	const listed = listedRow.airport === travel?.name ? rows.listed : here(rows.listed);
+	return { position, travel, our, listed, coded: listed && aircodesByIata.get(id) };
+}
 
-	const entry: AirportEntry = {
+function merge(listedRow: Listed): AirportEntry {
+	const id = listedRow.iata || listedRow.icao;
+	const { position, travel, our, listed, coded } = sourcesOf(id, listedRow);
+
+	const name = clean(travel?.name ?? our?.name ?? listedRow.airport);
+	const towns = [coded?.city, travel?.city, our?.municipality].flatMap(placesIn);
+	const city = CITIES.get(id) ?? towns[0] ?? name.replace(/( International| Regional)? Air(port|field|strip)$/, "");
+	const countryCode = listed?.country_code ?? travel?.country ?? our?.iso_country ?? "";
+	// airport-data-js calls the airports that it knows nothing about medium and scheduled.
+	const vouchedFor = travel !== undefined || listed?.type !== "medium_airport";
+	const flown = (vouchedFor && listed?.scheduled_service === "TRUE") || our?.scheduled_service === "yes";
+	const scheduled = listedRow.iata !== "" && (TRAFFIC.has(id) || (flown && !NO_FLIGHTS.includes(id)));
+	const keywords = [...(scheduled ? towns : []), ...(PLACES.get(id) ?? [])].map(fold);
+
+	return {
 		id,
-		iata: listed.iata || null,
-		icao: icao ?? null,
+		iata: listedRow.iata || null,
+		icao: [listed?.icao, our?.gps_code, coded?.icao].find((code) => /^[A-Z]{4}$/.test(code ?? "")) ?? null,
 		name,
 		city,
 		countryCode,
 		...position,
 		// Timetables in all of mainland China are in Beijing time, also where people keep another.
-		timeZone: countryCode === "CN" ? "Asia/Shanghai" : (travel && openTravelZones[id]) || listed.time,
+		timeZone: countryCode === "CN" ? "Asia/Shanghai" : (travel && openTravelZones[id]) || listedRow.time,
 		scheduled,
-		rank: 0,
+		rank: scheduled ? rankFor(id, our?.type ?? listed?.type ?? "", Number(listed?.runway_length)) : 0,
 		otherCodes: Object.keys(SUCCESSORS).filter((code) => SUCCESSORS[code] === id),
-		keywords: [],
+		keywords: [...new Set(keywords)].filter((word) => word !== "" && word !== fold(city)),
 		...FIXES[id],
 	};
-	entry.rank = entry.scheduled ? rankFor(id, our?.type ?? listed.type, Number(listed.runway_length)) : 0;
-	const keywords = [city, ...(entry.scheduled ? towns : []), ...(PLACES.get(id) ?? [])].map(fold);
-	entry.keywords = [...new Set(keywords)].filter((word) => word !== "" && word !== fold(entry.city));
-	return entry;
 }
 
 function isWanted(listed: Listed): boolean {
@@ -89,10 +97,13 @@ function isWanted(listed: Listed): boolean {
 		const our = ourByCode.get(listed.icao);
 		return /^[A-Z]{4}$/.test(listed.icao) && our?.iata_code === "" && !MILITARY.test(`${our.name} ${listed.airport}`);
 	}
-	const landplanes = listed.type.endsWith("_airport");
-	return (
-		/^[A-Z]{3}$/.test(listed.iata) && (landplanes || listed.scheduled_service === "TRUE" || TRAFFIC.has(listed.iata))
-	);
+	const { iata, type, scheduled_service: scheduled } = listed;
+	// A code that no second source has is most often a closed strip's.
+	const confirmed = iata in openTravel || ourByCode.has(iata) || aircodesByIata.has(iata);
+	// airport-data-js also lists railway stations, and the codes of whole cities.
+	if (!(iata in openTravel) && !AIRFIELD.test(listed.airport) && !TRAFFIC.has(iata)) return false;
+	const usable = type.endsWith("_airport") || scheduled === "TRUE";
+	return /^[A-Z]{3}$/.test(iata) && (TRAFFIC.has(iata) || (confirmed && usable));
 }
 
 /** Busiest first. Every code names one airport: of two that claim it, the busier. */

@@ -11,17 +11,11 @@ export const TRAFFIC = new Map(
 	}),
 );
 
-export const PLACES = new Map<string, string[]>();
-for (const line of correctionLines("places.txt")) {
-	const [codes = "", names = ""] = line.split(": ");
-	for (const code of codes.split(" ")) PLACES.set(code, [...(PLACES.get(code) ?? []), ...names.split(", ")]);
-}
-
-const RANK_BY_SIZE: Record<string, number> = { large_airport: 130, medium_airport: 25, small_airport: 4 };
+const RANK_BY_SIZE: Record<string, number> = { large_airport: 55, medium_airport: 25, small_airport: 4 };
 const JET_RUNWAY_FEET = 9000;
 
 /** A scheduled airport's rank: about its yearly passengers in ten thousands, guessed from its size where unlisted. */
 export function rankFor(id: string, type: string, runwayFeet: number): number {
-	const runway = Math.min(1.3, Math.max(0.3, (runwayFeet || 0) / JET_RUNWAY_FEET));
+	const runway = Math.min(1.15, Math.max(0.3, (runwayFeet || 0) / JET_RUNWAY_FEET));
 	return TRAFFIC.get(id) ?? Math.ceil((RANK_BY_SIZE[type] ?? 1) * runway ** 2);
 }

@@ -24,9 +24,36 @@ export const SUCCESSORS: Record<string, string> = {
 
 export const CLOSED = ["DSA", "PLH"];
 
+/** Codes that OpenTravelData still gives to their former airport. */
+export const REASSIGNED = ["BSZ"];
+
+/** Open, but without scheduled passenger flights. */
+export const NO_FLIGHTS = "ALY ISL KBP IEV LWO ODS HRK DNK SIP ROV EHU TGK ENO".split(" ");
+
 export const FIXES: Record<string, Partial<Airport>> = {
-	BSZ: { city: "Bishkek" },
-	ISL: { scheduled: false },
+	CIF: { lat: 42.16, lon: 118.841 },
+	CPO: { lat: -27.261, lon: -70.779 },
+	KOW: { lat: 25.853, lon: 114.779 },
+	KRY: { lat: 45.467, lon: 84.953 },
+	NKC: { lat: 18.31, lon: -15.97, icao: "GQNO" },
+	TAO: { lat: 36.362, lon: 120.088, name: "Qingdao Jiaodong International Airport" },
+	YIH: { lat: 30.557, lon: 111.48 },
+	HAY: {
+		name: "Hacaritama Airport",
+		city: "Aguachica",
+		countryCode: "CO",
+		timeZone: "America/Bogota",
+		icao: "SKAG",
+		lat: 8.247,
+		lon: -73.581,
+	},
+	GUB: { timeZone: "America/Tijuana" },
+	KTI: { icao: "VDTI" },
+	LUN: { icao: "FLKK" },
+	PDG: { icao: "WIEE" },
+	STG: { timeZone: "America/Nome" },
+	UMS: { timeZone: "Asia/Yakutsk" },
+	USR: { timeZone: "Asia/Ust-Nera" },
 };
 
 /**
