@@ -49,6 +49,15 @@ function combine(rows: Row[], skip: (row: SkippedRow) => void): Row {
 	return { row: kept.row, record: layOver(record, kept.record) };
 }
 
+/** A key that one file gives to several flights names none of them. */
+function dropSharedKeys(listings: Listing[]): Listing[] {
+	const keyed = listings.filter(({ record }) => record.sourceKey && isTimed(record) && !record.reportedAt);
+	const keyOf = ({ record }: Row) => `${compactNumber(record)} ${record.depAirportId} ${record.sourceKey}`;
+	for (const sharing of groupBy(keyed, keyOf).values())
+		if (sharing.length > 1) for (const { record } of sharing) record.sourceKey = undefined;
+	return listings;
+}
+
 export function listingsOf(rows: Row[], places: Places, skip: (row: SkippedRow) => void): Listing[] {
 	const listing = (row: number, record: FlightRecord, messages: FlightRecord[]): Listing => ({
 		row,
@@ -56,7 +65,7 @@ export function listingsOf(rows: Row[], places: Places, skip: (row: SkippedRow) 
 		messages,
 		day: isTimed(record) ? dayOf(record, places) : NaN,
 	});
-	return Array.from(groupBy(rows, flightNamedBy).values(), (group): Listing => {
+	const listings = Array.from(groupBy(rows, flightNamedBy).values(), (group): Listing => {
 		const [{ row, record }] = group;
 		if (group.length === 1) return listing(row, record, [record]);
 		const steps = [...groupBy(group, (each) => each.record.reportedAt ?? "")]
@@ -66,4 +75,5 @@ export function listingsOf(rows: Row[], places: Places, skip: (row: SkippedRow) 
 		const last = steps.at(-1) ?? { row, record };
 		return listing(last.row, steps.length === 1 ? last.record : messages.reduce(layOver, { ...record }), messages);
 	});
+	return dropSharedKeys(listings);
 }

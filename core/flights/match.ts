@@ -15,6 +15,9 @@ const ACROSS_MIDNIGHT_MS = 6 * HOUR;
 /** A complete timetable would otherwise withdraw the flight, so it may move it further. */
 const ACROSS_MIDNIGHT_IN_TIMETABLE_MS = 12 * HOUR;
 
+/** The costs of matches that need no guess, best first. */
+const SURE = { keyAndTime: -6, key: -5, ownTime: -4, ownTimeRerouted: -3, time: -2, timeRerouted: -1 };
+
 export type Matching = { source: string; replace: boolean; places: Places };
 
 /** The numbers that a record gives for the operation itself. */
@@ -24,25 +27,29 @@ export function numbersOf(record: FlightRecord): string[] {
 	return [own, ...(record.operatedAs ? [record.operatedAs] : []), ...(record.aliases ?? [])];
 }
 
-/** Lower is likelier, and Infinity rules the flight out. Below zero the source's key or the very time agrees. */
+/** Lower is likelier, and Infinity rules the flight out.  */
 export function matchCost(record: FlightRecord, flight: FedFlight, { source, replace, places }: Matching): number {
 	const own = reportBy(flight, source, record);
 	const bothKeyed = Boolean(record.sourceKey && own?.sourceKey);
 	const sameKey = bothKeyed && own?.sourceKey === record.sourceKey;
-	if (!isTimed(record)) return sameKey ? -7 : Infinity;
+	if (!isTimed(record)) return sameKey ? SURE.key : Infinity;
 
+	if (own && sameTime(record, own)) {
+		const sameDestination = record.arrAirportId === own.arrAirportId;
+		if (sameDestination) return sameKey ? SURE.keyAndTime : SURE.ownTime;
+		if (record.schedDep && !sameKey) return SURE.ownTimeRerouted;
+	}
 	const elsewhere = record.arrAirportId !== flight.arrAirportId;
-	if (own && sameTime(record, own) && (record.schedDep || !elsewhere)) return sameKey ? -7 : elsewhere ? -4 : -5;
 	const ownGap = own ? gapMs(record, { ...own, depAirportId: flight.depAirportId }, places) : Infinity;
 	const gap = Math.min(gapMs(record, flight, places), ownGap);
 	// A key that comes round again after its flight has left names the next day's.
-	if (sameKey) return hasLeft(flight) && gap > DAY / 2 ? Infinity : -6;
+	if (sameKey) return hasLeft(flight) && gap > DAY / 2 ? Infinity : SURE.key;
 	if (bothKeyed) return Infinity;
 
 	const operating = operatingNumbers(flight);
 	if (!own && !numbersOf(record).some((number) => operating.includes(number)))
 		return gap <= NEAR_MS && !elsewhere ? gap : Infinity;
-	if (gap === 0) return elsewhere ? -2 : -3;
+	if (gap === 0) return elsewhere ? SURE.timeRerouted : SURE.time;
 	const cost = elsewhere ? gap + 2 * DAY : gap;
 	if (gap <= NEAR_MS) return cost;
 	if (!shareAnEnd(record, flight) && !own) return gap <= 2 * NEAR_MS ? cost : Infinity;

@@ -2,6 +2,7 @@
  * Lays what sources say onto a flight. Only what differs from a source's own last report is news, so two sources that
  * disagree do not take turns at every poll, and saying the same again changes nothing.
  */
+import type { Instant } from "../time/units";
 import { deriveNumbers, deriveState, rankOf, standing } from "./merge-derived";
 import type { FlightRecord } from "./record";
 import {
@@ -100,13 +101,17 @@ function takeNews(flight: FedFlight, was: FedFlight, before: Report | undefined,
 	if (was.schedDep && flight.schedDep !== was.schedDep)
 		for (const name of DEPARTURE_ESTIMATES) put(flight, name, madeFor("schedDep", name));
 	if (was.schedArr && flight.schedArr !== was.schedArr) put(flight, "estArr", madeFor("schedArr", "estArr"));
-	if (flight.schedDep && flight.schedArr && flight.schedArr <= flight.schedDep && !sameEnds(report, flight)) {
-		flight.schedArr = flight.estArr = null;
+
+	// A departure can be moved past an arrival that nobody has moved yet, and back.
+	const follows = (arrival?: Instant | null) => arrival && arrival > (flight.schedDep ?? "");
+	if (!follows(flight.schedArr)) {
+		const fitting = [report, ...others].find(
+			(said) => said.arrAirportId === flight.arrAirportId && follows(said.schedArr),
+		);
+		if (flight.schedArr || fitting) flight.estArr = fitting?.estArr ?? null;
+		flight.schedArr = fitting?.schedArr ?? null;
 	}
 }
-
-const sameEnds = (report: Report, flight: FedFlight): boolean =>
-	report.schedDep === flight.schedDep && report.schedArr === flight.schedArr && flight.reports.length === 1;
 
 function withReport(was: FedFlight, before: Report | undefined, report: Report, places: Places): FedFlight {
 	const reports = before ? was.reports.map((other) => (other === before ? report : other)) : [...was.reports, report];

@@ -3,8 +3,8 @@ import type { Listing } from "./listings";
 import { type Matching, matchCost, numbersOf, twinGap } from "./match";
 import { absorb, blankFlight, mergeRecord } from "./merge";
 import { compactNumber, displayNumber } from "./numbers";
-import type { SkippedRow } from "./record";
-import { type FedFlight, operatingNumbers } from "./report";
+import type { FlightRecord, SkippedRow } from "./record";
+import { type FedFlight, operatingNumbers, reportBy, voiceOf } from "./report";
 import { type Entry, Shelf } from "./shelf";
 import { dayOf, isTimed } from "./timing";
 
@@ -31,7 +31,7 @@ export class Plan {
 		const pairs = this.shelf.entries.length > 0 ? listings.flatMap((listing) => this.pairsOf(listing)) : [];
 		const placed = new Set<Listing>();
 		for (const pair of pairs.sort((a, b) => a.cost - b.cost)) {
-			if (placed.has(pair.listing) || pair.entry.claims.includes(compactNumber(pair.listing.record))) continue;
+			if (placed.has(pair.listing) || this.isTaken(pair.entry, pair.listing.record)) continue;
 			placed.add(pair.listing);
 			this.apply(pair.listing, pair.entry);
 		}
@@ -40,13 +40,23 @@ export class Plan {
 		return this.shelf.entries.filter(({ claims, mergedInto }) => claims.length > 0 || mergedInto);
 	}
 
+	/** A key may lead a row without a departure time to a report that has one. */
+	private voiceOn({ flight }: Entry, record: FlightRecord): string {
+		const own = record.schedDep ? undefined : reportBy(flight, this.planning.source, record);
+		return voiceOf(own ?? record);
+	}
+
+	private isTaken(entry: Entry, record: FlightRecord): boolean {
+		return entry.claims.length > 0 && entry.claims.includes(this.voiceOn(entry, record));
+	}
+
 	/** The flights that a listing may be about, leaving out those that another row of its number has taken. */
 	private pairsOf(listing: Listing): Pair[] {
 		const { record, day } = listing;
-		const number = compactNumber(record);
+
 		const pairs: Pair[] = [];
 		for (const entry of this.shelf.around(numbersOf(record), record.depAirportId, day, record.sourceKey)) {
-			const cost = entry.claims.includes(number) ? Infinity : matchCost(record, entry.flight, this.planning);
+			const cost = this.isTaken(entry, record) ? Infinity : matchCost(record, entry.flight, this.planning);
 			if (cost < Infinity) pairs.push({ listing, entry, cost });
 		}
 		return pairs;
@@ -56,7 +66,7 @@ export class Plan {
 		const { source, places } = this.planning;
 		const before = entry.flight;
 		for (const message of messages) entry.flight = mergeRecord(entry.flight, source, message, places);
-		entry.claims.push(compactNumber(record));
+		entry.claims.push(this.voiceOn(entry, record));
 		if (entry.flight !== before) this.shelf.file(entry);
 	}
 
@@ -76,7 +86,7 @@ export class Plan {
 		if (best) return this.apply(listing, best.entry);
 		let flight = blankFlight(newId(), record);
 		for (const message of messages) flight = mergeRecord(flight, source, message, places);
-		this.shelf.add(flight, null).claims.push(number);
+		this.shelf.add(flight, null).claims.push(voiceOf(record));
 	}
 
 	private foldTwins(start: Entry): void {

@@ -53,11 +53,20 @@ export const givesStatus = (record: Omit<FlightRecord, "depAirportId">): boolean
 	Boolean(record.estDep ?? record.estArr ?? record.actDep ?? record.actArr) ||
 	(record.phase ?? "unknown") !== "unknown";
 
-export const reportBy = (flight: FedFlight, source: string, record: FlightRecord | Report): Report | undefined =>
-	flight.reports.find(
-		(report) =>
-			report.source === source && report.number === record.number && report.carrierCode === record.carrierCode,
-	);
+/** One source may hold the boards of both ends, so its rows without a departure time make a report of their own. */
+export const voiceOf = (said: FlightRecord | Report): string =>
+	said.schedDep ? compactNumber(said) : `${compactNumber(said)} arriving`;
+
+/** The report that a source's record continues. */
+export function reportBy(flight: FedFlight, source: string, said: FlightRecord | Report): Report | undefined {
+	let found: Report | undefined;
+	for (const report of flight.reports) {
+		if (report.source !== source || report.number !== said.number || report.carrierCode !== said.carrierCode) continue;
+		if (said.sourceKey && report.sourceKey === said.sourceKey) return report;
+		if (!report.schedDep === !said.schedDep) found ??= report;
+	}
+	return found;
+}
 
 /** The numbers of the operation itself, as opposed to those that it is sold under. */
 export const operatingNumbers = (flight: FedFlight): string[] => [compactNumber(flight), ...flight.aliases];

@@ -1,13 +1,13 @@
 import { addTo, type Group } from "./group-by";
-import type { FedFlight } from "./report";
-import { operatingNumbers } from "./report";
+import { compactNumber } from "./numbers";
+import { type FedFlight, operatingNumbers } from "./report";
 import { dayOf, isTimed, type Places } from "./timing";
 
 /** A flight in the course of an import. `was` is null for a new one. */
 export type Entry = {
 	was: FedFlight | null;
 	flight: FedFlight;
-	/** The numbers under which this import has listed it. */
+	/** The rows of this import that have taken it, each by its `voiceOf`. */
 	claims: string[];
 	mergedInto: Entry | null;
 };
@@ -34,7 +34,8 @@ export class Shelf {
 		const { flight } = entry;
 		const days = [dayOf(flight, this.places)];
 		for (const report of flight.reports) {
-			if (report.sourceKey) addTo(this.keys, report.sourceKey, entry);
+			if (report.sourceKey)
+				addTo(this.keys, `${compactNumber(report)} ${flight.depAirportId} ${report.sourceKey}`, entry);
 			if (flight.reports.length > 1 && isTimed(report))
 				days.push(dayOf({ ...report, depAirportId: flight.depAirportId }, this.places));
 		}
@@ -52,7 +53,7 @@ export class Shelf {
 
 	/** The flights with one of these numbers on a day or next to it, and those that a source knows by `key`. */
 	around(numbers: string[], origin: string, day: number, key?: string): Entry[] {
-		const found = key ? (this.keys.get(key) ?? NONE).filter(({ flight }) => flight.depAirportId === origin) : [];
+		const found = key ? numbers.flatMap((number) => this.keys.get(`${number} ${origin} ${key}`) ?? NONE) : [];
 		for (const number of numbers) {
 			const byDay = this.days.get(`${number} ${origin}`);
 			for (let near = day - 1; byDay && near <= day + 1; near++) found.push(...(byDay.get(near) ?? NONE));
