@@ -7,24 +7,18 @@ export type Finder = (text: string, from: number) => number;
 
 const isLetter = (code: number) => code >= 97 && code <= 122;
 
+export const startsWord = (text: string, at: number): boolean => !isLetter(text.charCodeAt(at - 1));
+
 /** Finds `word` at the start of a word, or with `whole` as a whole one. */
 export const wordFinder =
 	(word: string, whole = false): Finder =>
 	(text, from) => {
 		let at = text.indexOf(word, from);
-		while (at >= 0 && (isLetter(text.charCodeAt(at - 1)) || (whole && isLetter(text.charCodeAt(at + word.length))))) {
+		while (at >= 0 && (!startsWord(text, at) || (whole && isLetter(text.charCodeAt(at + word.length))))) {
 			at = text.indexOf(word, at + 1);
 		}
 		return at;
 	};
-
-export function patternFinder(pattern: string): Finder {
-	const regex = new RegExp(pattern, "g");
-	return (text, from) => {
-		regex.lastIndex = from;
-		return regex.exec(text)?.index ?? -1;
-	};
-}
 
 /**
  * Finds rows by their text without an index, which a slow phone would have to build before the first keystroke showed.

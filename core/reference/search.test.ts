@@ -39,6 +39,8 @@ describe("airport search", () => {
 		["londn", ["LHR", "LGW"]],
 		["Lodnon", ["LHR"]],
 		["newyork", ["JFK"]],
+		["Sn Diego", ["SAN"]],
+		["changha", ["CNI", "CSX"]],
 		["los angels", ["LAX"]],
 	])("%s finds %j first", (query, first) => expect(ids(query, first.length)).toEqual(first));
 

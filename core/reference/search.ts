@@ -1,9 +1,10 @@
 import { codesOf, keywordsOf, rankOf } from "./airport-row";
 import { fold } from "./fold";
-import { patternFinder, rowScanner, wordFinder } from "./row-scan";
+import { rowScanner, wordFinder } from "./row-scan";
+import { nearlyAfter, typoFinders } from "./typos";
 import type { Airport } from "./types";
 
-/** A shorter word is one slip away from too many others. */
+/** A query needs one word this long to be forgiven a typo: a shorter one is a slip away from too many others. */
 const MIN_TYPO_LENGTH = 4;
 /** A typo's guess that scores this many times lower than the best guess is not looked for. */
 const UNLIKELY = 200;
@@ -24,16 +25,6 @@ export type Searchable = {
 
 /** An airport's folded words: the places it serves, as ", london , lon , londres ,", and all of them. */
 type Words = { places: string; all: string };
-
-/** A pattern for the start of a word with one letter wrong, missing, extra, or swapped with the next. */
-function withOneTypo(word: string): string {
-	const slips = [...word].flatMap((letter, at) => {
-		const [before, after] = [word.slice(0, at), word.slice(at + 1)];
-		const swapped = after && before + after.charAt(0) + letter + after.slice(1);
-		return [`${before}[a-z]?${after}`, `${before}[a-z ]${letter}${after}`, swapped];
-	});
-	return `\\b(?:${slips.filter(Boolean).join("|")})`;
-}
 
 /** The query's words that count. The last may be a filler that is still being typed. */
 function termsOf(phrase: string): string[] {
@@ -113,17 +104,17 @@ export function airportSearch({ rows, airportAt, countryWords }: Searchable) {
 
 	function oneTypoAway(terms: string[], limit: number): Match[] {
 		const found = shortlist(limit);
-		const patterns = terms.map((term) => (term.length < MIN_TYPO_LENGTH ? `\\b${term}` : withOneTypo(term)));
-		const nearly = patterns.map((pattern) => new RegExp(pattern));
-		const place = new RegExp(`, ${patterns.join(" ")} ,`);
+		const anchor = terms.find((term) => term.length >= MIN_TYPO_LENGTH);
+		if (!anchor) return [];
+		const place = `${terms.join(" ")} ,`;
 		function fitOf({ places, all }: Words): number {
-			const slips = nearly.filter((_, at) => !all.includes(` ${terms[at]}`));
-			if (slips.length !== 1 || !slips[0]?.test(all)) return 0;
-			return place.test(places) ? FIT.place : FIT.wordStarts;
+			const [slip, ...more] = terms.filter((term) => !all.includes(` ${term}`));
+			if (!slip || more.length > 0 || !nearlyAfter(" ", all, slip)) return 0;
+			return nearlyAfter(", ", places, place) ? FIT.place : FIT.wordStarts;
 		}
 		const wanted = (row: number) =>
 			rankAt(row) > 0 && bestCase(row) > Math.max(found.toBeat(), (found.matches[0]?.score ?? 0) / UNLIKELY);
-		scan(patternFinder(patterns[0] ?? ""), wanted, (row) => found.add(matchOf(row, fitOf(wordsAt(row)))));
+		for (const find of typoFinders(anchor)) scan(find, wanted, (row) => found.add(matchOf(row, fitOf(wordsAt(row)))));
 		return found.matches;
 	}
 
@@ -133,9 +124,7 @@ export function airportSearch({ rows, airportAt, countryWords }: Searchable) {
 		const matches = asTyped(phrase, terms, limit);
 		// "changha" starts tiny Changhai, and is more likely a slip for Changsha.
 		const convincing = matches.some(({ row, fit }) => rankAt(row) >= (fit >= FIT.words ? 1 : WELL_KNOWN_RANK));
-		if (!convincing && matches.length < limit && terms.some((term) => term.length >= MIN_TYPO_LENGTH)) {
-			matches.push(...oneTypoAway(terms, limit));
-		}
+		if (!convincing && matches.length < limit) matches.push(...oneTypoAway(terms, limit));
 		return [...new Set(matches.map(({ row }) => row))].slice(0, limit).map(airportAt);
 	};
 }
