@@ -59,12 +59,13 @@ export function matchCost(record: FlightRecord, flight: FedFlight, { source, rep
 	return replace && own && gap <= ACROSS_MIDNIGHT_IN_TIMETABLE_MS ? cost + DAY : Infinity;
 }
 
+const names = (one: FedFlight, other: FedFlight): boolean =>
+	operatingNumbers(other).some((number) => one.codeshares.includes(number) || operatingNumbers(one).includes(number));
+
 /** How far apart two stored flights are that may be one, or Infinity when they are not. */
 export function twinGap(a: FedFlight, b: FedFlight, places: Places): number {
 	if (a.id === b.id || a.depAirportId !== b.depAirportId || a.arrAirportId !== b.arrAirportId) return Infinity;
 	if (a.reports.some((report) => reportBy(b, report.source, report))) return Infinity;
-	const names = (one: FedFlight, other: FedFlight) =>
-		operatingNumbers(other).some((number) => one.codeshares.includes(number) || operatingNumbers(one).includes(number));
 	const gap = names(a, b) || names(b, a) ? gapMs(a, b, places) : Infinity;
 	return gap <= NEAR_MS ? gap : Infinity;
 }

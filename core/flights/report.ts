@@ -83,15 +83,18 @@ function phaseAfter(before: Report | undefined, record: FlightRecord): Report["p
 	return implied ?? before?.phase ?? (record.reinstated ? "scheduled" : record.phase);
 }
 
+function forget(report: Report, names: readonly ValueName[]): void {
+	for (const name of names) report[name] = undefined;
+}
+
 /** A source's report once it has also said `record`. */
 export function updateReport(before: Report | undefined, source: string, record: FlightRecord): Report {
 	const { depAirportId, reinstated, ...said } = record;
 	const report: Report = before ? { ...before, dropped: undefined, retracted: undefined } : { source, ...said };
 	if (before) {
-		const forget = (names: readonly ValueName[]) => names.forEach((name) => (report[name] = undefined));
-		if (record.arrAirportId !== before.arrAirportId) forget(ARRIVAL_VALUES);
-		if (before.schedDep && record.schedDep && record.schedDep !== before.schedDep) forget(DEPARTURE_ESTIMATES);
-		if (before.schedArr && record.schedArr && record.schedArr !== before.schedArr) forget(["estArr"]);
+		if (record.arrAirportId !== before.arrAirportId) forget(report, ARRIVAL_VALUES);
+		if (before.schedDep && record.schedDep && record.schedDep !== before.schedDep) forget(report, DEPARTURE_ESTIMATES);
+		if (before.schedArr && record.schedArr && record.schedArr !== before.schedArr) forget(report, ["estArr"]);
 		layOver<Report>(report, said);
 	}
 	const phase = phaseAfter(before, record);

@@ -5,25 +5,15 @@ import { type Matching, MAX_MOVE_DAYS, numbersOf } from "@flight-planner/core/fl
 import { compactNumber, parseFlightNumber } from "@flight-planner/core/flights/numbers";
 import type { FlightRecord } from "@flight-planner/core/flights/record";
 import { type FedFlight, type Report, sameValue } from "@flight-planner/core/flights/report";
-import { unpackReports } from "@flight-planner/core/flights/report-text";
+
 import { dateOfDay } from "@flight-planner/core/flights/timing";
-import { and, isNotNull, type SQL, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import type { Db } from "../db/database";
 import { flights, numberLinks } from "./tables";
+import { fedFlights } from "./transfer";
 
 type Days = { first: number; last: number };
-
-export async function fedFlights(db: Db, which: SQL): Promise<FedFlight[]> {
-	const rows = await db
-		.select()
-		.from(flights)
-		.where(and(which, isNotNull(flights.reports)));
-	return rows.map(({ source, sample, editorId, mergedInto, reports, ...row }) => ({
-		...row,
-		reports: unpackReports(reports ?? "[]", row),
-	}));
-}
 
 function daysByNumber(listings: Listing[], numbers: (record: FlightRecord) => string[]): Map<string, Days> {
 	const wanted = new Map<string, Days>();

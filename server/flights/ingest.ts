@@ -1,5 +1,4 @@
 /* Brings one source's records into the store. docs/matching.md gives the rules. */
-import { setImmediate } from "node:timers/promises";
 
 import type { ReadResult, SkippedRow } from "@flight-planner/core/flights/record";
 import { spanSpokenFor } from "@flight-planner/core/flights/withdrawal";
@@ -12,7 +11,7 @@ import { BoardSpans, widenCoverage } from "./coverage";
 import { findMissing, withdraw } from "./missing";
 import { markImported } from "./sources";
 import { Spool } from "./spool";
-import { type Run, storeStep } from "./step";
+import { type Run, storeSteps } from "./step";
 import { coverage } from "./tables";
 import { tidyAfterImport } from "./upkeep";
 
@@ -80,19 +79,16 @@ export async function ingest(ctx: Context, ingestion: Ingestion): Promise<Import
 	const skips = new Skips();
 	const file = await readAll(ingestion, skips);
 	const now = ctx.clock.now();
-	const run: Run = { source, replace, dryRun, now, places: directory, seen: new Map(), skip: skips.add };
+	let stored = 0;
+	const onStep = (rows: number) => onProgress?.(file.rows, (stored += rows));
+	const run: Run = { source, replace, dryRun, now, places: directory, seen: new Map(), skip: skips.add, onStep };
 	const spans = file.spans.list();
 	// Status messages are not a list, so nothing is missing from them.
 	const isList = spans.length > 0 && (replace || file.messages < file.rows);
 	const boards = isList ? await ctx.db.select().from(coverage).where(eq(coverage.source, source)) : [];
 	if (!dryRun && spans.length > 0) await widenCoverage(ctx, source, spans);
 
-	let stored = 0;
-	for await (const rows of file.spool.steps(ROWS_A_STEP[ctx.driver.kind])) {
-		await storeStep(ctx, rows, run);
-		onProgress?.(file.rows, (stored += rows.length));
-		await setImmediate();
-	}
+	await storeSteps(ctx, file.spool.steps(ROWS_A_STEP[ctx.driver.kind]), run);
 
 	let missing: string[] = [];
 	if (boards.length > 0) {

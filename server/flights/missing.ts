@@ -9,12 +9,16 @@ import { sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { queryRows } from "../db/database";
 import { among } from "../tracking/bulk";
-import { fedFlights } from "./candidates";
+
 import type { BoardSpan } from "./coverage";
 import { flights } from "./tables";
-import { inTurn, write } from "./writes";
+import { fedFlights } from "./transfer";
+import { inTurn } from "./turn";
+import { write } from "./writes";
 
-const BOARDS_A_QUERY = 20;
+/** A search that may bring more rows than this asks for a few boards at a time. */
+const ROWS_A_QUERY = 20_000;
+const BOARDS_A_QUERY = 10;
 const FLIGHTS_A_STEP = 500;
 
 export type Search = {
@@ -32,22 +36,26 @@ export async function findMissing({ db }: Context, search: Search): Promise<stri
 	const { source, span, seen, spared, limit } = search;
 	const boards = search.boards.filter(({ earliest, latest }) => earliest <= span.latest && latest >= span.earliest);
 	const during = sql`between greatest(board.earliest, ${span.earliest}) and least(board.latest, ${span.latest})`;
+	const origins = boards.filter(({ direction }) => direction === "departures").map(({ airportId }) => airportId);
+	const enough = limit + seen.size;
+	const together = enough > ROWS_A_QUERY ? BOARDS_A_QUERY : boards.length;
 	const missing = new Set<string>();
-	for (let at = 0; at < boards.length && missing.size < limit; at += BOARDS_A_QUERY) {
+	for (let at = 0; at < boards.length && missing.size < limit; at += together) {
 		const rows = await queryRows<{ id: string; number: string; reports: string }>(
 			db,
 			sql`select id, carrier_code || number as number, reports
-				from json_to_recordset(${JSON.stringify(boards.slice(at, at + BOARDS_A_QUERY))}::json)
+				from json_to_recordset(${JSON.stringify(boards.slice(at, at + together))}::json)
 					as board("airportId" text, direction text, earliest timestamptz, latest timestamptz),
 				lateral (
 					select * from ${flights}
 					where direction = 'departures' and dep_airport_id = "airportId" and sched_dep ${during}
 					union all select * from ${flights}
 					where direction = 'arrivals' and arr_airport_id = "airportId" and sched_arr ${during}
+						and (sched_dep is null or dep_airport_id <> all(string_to_array(${origins.join()}, ',')))
 					offset 0
 				) flight
 				where strpos(reports, ${markOfSource(source)}) > 0 and phase not in ('departed', 'landed', 'diverted')
-				limit ${Number.isFinite(limit) ? 2 * (limit + seen.size) : null}`,
+				limit ${Number.isFinite(enough) ? enough : null}`,
 		);
 		for (const { id, number, reports } of rows)
 			if (!seen.has(id) && !spared.has(number) && isListedBy(reports, source)) missing.add(id);
@@ -60,11 +68,11 @@ export async function findMissing({ db }: Context, search: Search): Promise<stri
 export async function withdraw(ctx: Context, source: string, ids: string[], dryRun: boolean): Promise<number> {
 	let withdrawn = 0;
 	for (let at = 0; at < ids.length; at += FLIGHTS_A_STEP) {
-		await inTurn(ctx, async (tx) => {
-			const stored = await fedFlights(tx, among(flights.id, ids.slice(at, at + FLIGHTS_A_STEP)));
+		await inTurn(ctx, async (turn) => {
+			const stored = await fedFlights(turn.tx, among(flights.id, ids.slice(at, at + FLIGHTS_A_STEP)));
 			const changed = stored.map((was) => ({ was, flight: dropSource(was, source) }));
 			withdrawn += changed.filter(({ was, flight }) => flight.withdrawn && !was.withdrawn).length;
-			if (!dryRun) await write(ctx, tx, { changed });
+			if (!dryRun) await write(ctx, turn, { changed });
 		});
 		await setImmediate();
 	}

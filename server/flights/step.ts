@@ -1,4 +1,6 @@
-/* One transaction of an import: match some flight numbers' rows, and store the outcome. */
+/* The steps of an import: each matches the rows of some flight numbers, and stores the outcome. */
+import { setImmediate } from "node:timers/promises";
+
 import { linkLegs } from "@flight-planner/core/flights/evidence";
 import { type Listing, listingsOf, type Row } from "@flight-planner/core/flights/listings";
 import type { Matching } from "@flight-planner/core/flights/match";
@@ -15,7 +17,9 @@ import { among } from "../tracking/bulk";
 import { watches } from "../tracking/tables";
 import { candidatesFor } from "./candidates";
 import { flights } from "./tables";
-import { inTurn, write, type Writes } from "./writes";
+import { copyText } from "./transfer";
+import { inTurn } from "./turn";
+import { write, type Writes } from "./writes";
 
 export type Outcome = "added" | "changed" | "unchanged";
 
@@ -25,9 +29,11 @@ export type Run = Matching & {
 	dryRun: boolean;
 	seen: Map<string, Outcome>;
 	skip: (row: SkippedRow) => void;
+	onStep: (rows: number) => void;
 };
 
-type Draft = Required<Writes> & { outcomes: [string, Outcome][]; repeated: FedFlight[]; skipped: SkippedRow[] };
+type Draft = Writes &
+	Required<Omit<Writes, "addedText">> & { outcomes: [string, Outcome][]; repeated: FedFlight[]; skipped: SkippedRow[] };
 
 /** A timetable does not confirm another source's status. */
 const vouchesFor = (flight: FedFlight, source: string): boolean =>
@@ -77,19 +83,53 @@ async function confirm(tx: Db, repeated: FedFlight[], now: Instant): Promise<voi
 	if (ids.length > 0) await tx.update(flights).set({ lastPolledAt: now }).where(among(flights.id, ids));
 }
 
-export async function storeStep(ctx: Context, rows: Row[], run: Run): Promise<void> {
+type Step = { listings: Listing[]; /** The outcome if none of its flights is stored yet. */ ifNew: Draft | null };
+
+/** Does what needs no database, with pauses in which requests and the step before can go on. */
+async function prepare(rows: Row[], run: Run, expectNew: boolean): Promise<Step> {
 	const listings = listingsOf(rows, run.places, run.skip);
 	linkLegs(listings.map(({ record }) => record));
-	const made = await inTurn(ctx, async (tx) => {
-		const made = draft(await candidatesFor(tx, listings, run), listings, run);
-		if (!run.dryRun) {
-			await write(ctx, tx, made);
-			await confirm(tx, made.repeated, run.now);
-		}
-		return made;
-	});
-	made.skipped.forEach(run.skip);
-	for (const { was } of made.merged) run.seen.delete(was.id);
+	if (!expectNew) return { listings, ifNew: null };
+	await setImmediate();
+	const ifNew = draft([], listings, run);
+	await setImmediate();
+	return { listings, ifNew: { ...ifNew, addedText: copyText(ifNew.added) } };
+}
+
+function count(made: Draft, { seen, skip }: Run): void {
+	made.skipped.forEach(skip);
+	for (const { was } of made.merged) seen.delete(was.id);
 	for (const [id, outcome] of made.outcomes)
-		if ((run.seen.get(id) ?? "unchanged") === "unchanged") run.seen.set(id, outcome);
+		if (outcome === "added" || (seen.get(id) ?? "unchanged") === "unchanged") seen.set(id, outcome);
+}
+
+/** Stores each step in a transaction of its own, and prepares the next while the database writes. */
+export async function storeSteps(ctx: Context, steps: AsyncIterable<Row[]>, run: Run): Promise<void> {
+	let allNew = false;
+	const store = async ({ listings, ifNew }: Step, onSent: () => void) => {
+		const made = await inTurn(ctx, async (turn) => {
+			const stored = await candidatesFor(turn.tx, listings, run);
+			allNew = stored.length === 0;
+			const made = allNew && ifNew ? ifNew : draft(stored, listings, run);
+			if (run.dryRun) return made;
+			await write(ctx, turn, made, onSent);
+			await confirm(turn.tx, made.repeated, run.now);
+			return made;
+		});
+		count(made, run);
+	};
+
+	let writing = Promise.resolve();
+	for await (const rows of steps) {
+		const step = await prepare(rows, run, allNew);
+		await writing;
+		await new Promise<void>((goOn) => {
+			writing = store(step, goOn);
+			// A failure is thrown by the next `await writing`.
+			writing.then(goOn, () => goOn());
+		});
+		run.onStep(rows.length);
+		await setImmediate();
+	}
+	await writing;
 }

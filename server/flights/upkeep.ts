@@ -9,7 +9,7 @@ import { queryRows } from "../db/database";
 import { trips } from "../trips/tables";
 import { COVERAGE_CHANGED, sourceCache } from "./sources";
 import { coverage, flights, numberLinks, sources } from "./tables";
-import { inTurn } from "./writes";
+import { inTurn } from "./turn";
 
 /** An untracked flight is deleted once both its date and its last report are this old. */
 export const KEPT_DAYS = 30;
@@ -36,7 +36,7 @@ async function pruneFlights(ctx: Context, before: string): Promise<void> {
 		and not exists (select from ${trips} where flight_id = f.id)`;
 	for (let after = "00000000-0000-0000-0000-000000000000"; ; await setImmediate()) {
 		// Walks the table in pieces, because no index leads to old flights and one would slow every import.
-		const [piece] = await inTurn(ctx, (tx) =>
+		const [piece] = await inTurn(ctx, ({ tx }) =>
 			queryRows<{ last: string | null; airports: string | null }>(
 				tx,
 				sql`with piece as (select id from ${flights} where id > ${after} order by id limit ${PRUNED_A_STEP}),
@@ -59,7 +59,7 @@ async function prune(ctx: Context): Promise<void> {
 	const { db, bus } = ctx;
 	const before = toInstant(ctx.clock.ms() - KEPT_DAYS * DAY);
 	await pruneFlights(ctx, before);
-	await inTurn(ctx, (tx) =>
+	await inTurn(ctx, ({ tx }) =>
 		tx.execute(sql`
 			delete from ${numberLinks} link
 			where not exists (select from ${flights} f where f.carrier_code = link.carrier_code and f.number = link.number)`),

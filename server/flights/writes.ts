@@ -2,41 +2,29 @@
 import { looksAlike } from "@flight-planner/core/flights/merge";
 import { compactNumber } from "@flight-planner/core/flights/numbers";
 import type { FedFlight } from "@flight-planner/core/flights/report";
-import { packReports } from "@flight-planner/core/flights/report-text";
+
 import { sql } from "drizzle-orm";
 
-import { type Context, perServer } from "../context";
+import type { Context } from "../context";
 import type { Db } from "../db/database";
-import { insertMany, updateMany } from "../tracking/bulk";
+import { updateMany } from "../tracking/bulk";
 import { markDue } from "../tracking/watches";
 import { moveTrips } from "../trips/moves";
 import { flights, numberLinks } from "./tables";
+import { COPY_TARGET, copyText, rowOf } from "./transfer";
+import type { Turn } from "./turn";
 
-const STORE_LOCK = 7_431_002;
 /** More changes than this are announced by airport alone. */
 const MAX_NAMED_FLIGHTS = 1000;
 
 export type Change = { was: FedFlight; flight: FedFlight };
-export type Writes = { added?: FedFlight[]; changed?: Change[]; merged?: { was: FedFlight; into: string }[] };
-
-const queue = perServer(() => ({ last: Promise.resolve() as Promise<unknown> }));
-
-/**
- * A transaction in which nobody else changes the feed's flights, in this process or another. Waiting here and not in
- * the database leaves its connections to the boards.
- */
-export function inTurn<Result>(ctx: Context, work: (tx: Db) => Promise<Result>): Promise<Result> {
-	const turn = queue(ctx).last.then(() =>
-		ctx.db.transaction(async (tx) => {
-			await tx.execute(sql`select pg_advisory_xact_lock(${STORE_LOCK})`);
-			return work(tx);
-		}),
-	);
-	queue(ctx).last = turn.catch(() => undefined);
-	return turn;
-}
-
-const rowOf = (flight: FedFlight) => ({ ...flight, source: "provider" as const, reports: packReports(flight) });
+export type Writes = {
+	added?: FedFlight[];
+	/** `copyText(added)`, where that was made ahead. */
+	addedText?: Buffer<ArrayBuffer>;
+	changed?: Change[];
+	merged?: { was: FedFlight; into: string }[];
+};
 
 async function linkNumbers(tx: Db, stored: FedFlight[]): Promise<void> {
 	const links = new Map<string, string[]>();
@@ -55,15 +43,16 @@ async function linkNumbers(tx: Db, stored: FedFlight[]): Promise<void> {
 function boardNews(shown: FedFlight[]): Set<string> {
 	const news = new Set<string>();
 	for (const { id, depAirportId, arrAirportId } of shown) {
-		const suffix = shown.length > MAX_NAMED_FLIGHTS ? "" : `:${id}`;
-		news.add(depAirportId + suffix).add(arrAirportId + suffix);
+		if (shown.length > MAX_NAMED_FLIGHTS) news.add(depAirportId).add(arrAirportId);
+		else news.add(`${depAirportId}:${id}`).add(`${arrAirportId}:${id}`);
 	}
 	return news;
 }
 
-export async function write(ctx: Context, tx: Db, { added = [], changed = [], merged = [] }: Writes): Promise<void> {
+export async function write(ctx: Context, { tx, copy }: Turn, writes: Writes, onSent?: () => void): Promise<void> {
+	const { added = [], addedText, changed = [], merged = [] } = writes;
 	const updated = changed.map(({ flight }) => flight);
-	await insertMany(tx, flights, added.map(rowOf));
+	if (added.length > 0) await copy(COPY_TARGET, addedText ?? copyText(added), onSent);
 	await updateMany(tx, flights, "id", updated.map(rowOf));
 	await linkNumbers(tx, [...added, ...updated]);
 	for (const { was, into } of merged) {
