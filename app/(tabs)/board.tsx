@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { BoardScreen as default } from "@/features/board/BoardScreen";
