@@ -24,7 +24,7 @@ export function AirportStar({ airport }: { airport: Airport }) {
 	);
 }
 
-/** `note` follows the airport's name, such as its country or how far away it is. */
+/** `note` follows the airport's city, such as its country or how far away it is. */
 export function AirportRow({ airport, note, onPress }: { airport: Airport; note?: string; onPress: () => void }) {
 	const palette = usePalette();
 	const code = airport.iata ?? airport.id;
@@ -36,9 +36,9 @@ export function AirportRow({ airport, note, onPress }: { airport: Airport; note?
 					{code}
 				</Txt>
 				<Column grow style={styles.words}>
-					<Txt kind="strong">{airport.city}</Txt>
+					<Txt kind="strong">{airport.name.replace(/( International)? Airport$/, "")}</Txt>
 					<Txt kind="note" color="hint">
-						{details}
+						{note ? `${airport.city} · ${note}` : airport.city}
 					</Txt>
 				</Column>
 			</Touch>

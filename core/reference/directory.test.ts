@@ -60,6 +60,7 @@ describe("the bundled directory", () => {
 
 	test("names countries and languages in each language", () => {
 		expect(directory.country("bg")).toMatchObject({ currencies: ["EUR"], callingCodes: [359], schengen: true });
+		expect(directory.country("CH").currencies).toEqual(["CHF"]);
 		expect(directory.country("IE").schengen).toBe(false);
 		expect([directory.countryName("ES", "de"), directory.languageName("de", "es")]).toEqual(["Spanien", "alemán"]);
 	});

@@ -53,11 +53,12 @@ function CheckinTimes({ label, rule }: { label: string; rule: CheckinRule }) {
 		<ListGroup label={label}>
 			{OFFSET_NAMES.map((name) => {
 				const value = rule[name];
+				const when = value === null ? say("airline.notKnown") : leadTime(say, name, value);
 				return (
 					<ListRow
 						key={name}
-						title={value === null ? say("airline.notKnown") : leadTime(say, name, value)}
-						hint={say(`airline.${name}`) + (rule.unverified.includes(name) ? ` · ${say("airline.typical")}` : "")}
+						title={say(`airline.${name}`)}
+						hint={when + (rule.unverified.includes(name) ? ` · ${say("airline.typical")}` : "")}
 					/>
 				);
 			})}

@@ -4,6 +4,9 @@ import { countries } from "countries-list";
 
 import { SCHENGEN } from "./corrections/airports";
 
+/** Units of account in ISO 4217 that nobody pays with. */
+const FUND_CODES = ["BOV", "CHE", "CHW", "CLF", "COU", "MXV", "USN", "USS", "UYI", "UYW"];
+
 /** Worked out here because Hermes has no `Intl.DisplayNames`. */
 const namesOf = (type: "region" | "language", code: string): Names =>
 	Object.fromEntries(
@@ -14,7 +17,7 @@ export const buildCountries = (): Country[] =>
 	Object.entries(countries).map(([code, { name, currency, phone, languages }]) => ({
 		code,
 		names: { ...namesOf("region", code), en: name },
-		currencies: currency,
+		currencies: currency.filter((unit) => !FUND_CODES.includes(unit)),
 		callingCodes: phone,
 		languages,
 		schengen: SCHENGEN.includes(code),

@@ -49,7 +49,7 @@ test("starred and recent airports outlive a reload, and the nearest come on requ
 	await openPicker(page);
 	await expect(rows).toHaveText([/STN/, /LGW/]);
 	await button(picker, "Airports near me").click();
-	await expect(rows.first()).toContainText(/ORY.*15 km/);
+	await expect(rows.first()).toContainText(/ORY.*Orly.*15 km/);
 });
 
 test("an airport's page has its facts and the user's flights, and leads on, also offline", async ({
