@@ -54,7 +54,8 @@ export function matchCost(record: FlightRecord, flight: FedFlight, { source, rep
 	if (gap <= NEAR_MS) return cost;
 	if (!shareAnEnd(record, flight) && !own) return gap <= 2 * NEAR_MS ? cost : Infinity;
 	// A board that has moved on shows the evening's flight without the morning's.
-	if (hasLeft(flight) && (own || givesStatus(record))) return Infinity;
+	const isOver = hasLeft(flight) || (flight.phase !== "scheduled" && gap > DAY / 2);
+	if (isOver && (own || givesStatus(record))) return Infinity;
 	if (gap <= ACROSS_MIDNIGHT_MS || dateOfDay(dayOf(record, places)) === flight.date) return cost;
 	return replace && own && gap <= ACROSS_MIDNIGHT_IN_TIMETABLE_MS ? cost + DAY : Infinity;
 }

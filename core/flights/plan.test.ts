@@ -53,6 +53,14 @@ describe("times", () => {
 		expect(movedOn.take("a", [hx772("14:35", { phase: "cancelled" })]).flights).toHaveLength(2);
 	});
 
+	test("a cancelled flight may come back hours later, but not at the other end of the day", () => {
+		const after = (time) =>
+			store()
+				.take("a", [by100("00:25", { phase: "cancelled" })])
+				.take("a", [by100(time, { phase: "scheduled" })]);
+		expect([after("08:00").flights.length, after("22:55").flights.length]).toEqual([1, 2]);
+	});
+
 	test.each([
 		["within the day", "04:40", "21:00", 1],
 		["past midnight", "22:50", "23:30", 1],

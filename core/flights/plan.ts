@@ -6,7 +6,7 @@ import { compactNumber, displayNumber } from "./numbers";
 import type { FlightRecord, SkippedRow } from "./record";
 import { type FedFlight, operatingNumbers, reportBy, voiceOf } from "./report";
 import { type Entry, Shelf } from "./shelf";
-import { dayOf, isTimed } from "./timing";
+import { dayOfDate, isTimed } from "./timing";
 
 /** Keeps matching linear, and is far above what any shuttle flies. */
 export const MAX_DAILY_FLIGHTS = 96;
@@ -97,7 +97,7 @@ export class Plan {
 			if (!entry.was && flight.reports.length === 1 && flight.codeshares.length + flight.aliases.length === 0) return;
 			const numbers = [...operatingNumbers(flight), ...flight.codeshares];
 			const [nearest] = this.shelf
-				.around(numbers, flight.depAirportId, dayOf(flight, places))
+				.around(numbers, flight.depAirportId, dayOfDate(flight.date))
 				.map((twin) => ({ twin, gap: twinGap(flight, twin.flight, places) }))
 				.filter(({ gap }) => gap < Infinity)
 				.sort((a, b) => a.gap - b.gap);

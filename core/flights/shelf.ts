@@ -1,7 +1,7 @@
 import { addTo, type Group } from "./group-by";
 import { compactNumber } from "./numbers";
 import { type FedFlight, operatingNumbers } from "./report";
-import { dayOf, isTimed, type Places } from "./timing";
+import { dayOf, dayOfDate, isTimed, type Places } from "./timing";
 
 /** A flight in the course of an import. `was` is null for a new one. */
 export type Entry = {
@@ -32,7 +32,7 @@ export class Shelf {
 	/** Files an entry under what it now holds. It stays under what it held before. */
 	file(entry: Entry): void {
 		const { flight } = entry;
-		const days = [dayOf(flight, this.places)];
+		const days = [dayOfDate(flight.date)];
 		for (const report of flight.reports) {
 			if (report.sourceKey)
 				addTo(this.keys, `${compactNumber(report)} ${flight.depAirportId} ${report.sourceKey}`, entry);

@@ -25,13 +25,20 @@ export const departureMs = (leg: Leg, places: Places): number =>
 export const dayOf = (leg: Leg, places: Places): number =>
 	Math.floor(wallClockMs(departureMs(leg, places), places.airport(leg.depAirportId)?.timeZone ?? "UTC") / DAY);
 
-/** A season has few dates and many flights, and formatting one costs as much as the rest of a merge. */
+/** A season has few dates and many flights, and converting one costs as much as the rest of a merge. */
 const dates = new Map<number, LocalDate>();
+const days = new Map<LocalDate, number>();
 
 export function dateOfDay(day: number): LocalDate {
 	let date = dates.get(day);
 	if (!date) dates.set(day, (date = toInstant(day * DAY).slice(0, 10)));
 	return date;
+}
+
+export function dayOfDate(date: LocalDate): number {
+	let day = days.get(date);
+	if (day === undefined) days.set(date, (day = toMs(date) / DAY));
+	return day;
 }
 
 export const shareAnEnd = (a: Times, b: Times): boolean =>

@@ -69,7 +69,18 @@ const repeats = (record: FlightRecord, report: Report): boolean =>
 		(name) => record[name] === undefined || sameValue(record[name], report[name]),
 	);
 
-export async function candidatesFor(db: Db, listings: Listing[], { source }: Matching): Promise<FedFlight[]> {
+function around(db: Db, listings: Listing[]): Promise<FedFlight[]> {
+	const wanted = daysByNumber(listings, (record) => numbersOf(record).concat(record.codeshares ?? []));
+	return numbered(db, wanted, MAX_MOVE_DAYS);
+}
+
+export async function candidatesFor(
+	db: Db,
+	listings: Listing[],
+	{ source }: Matching,
+	expectNone: boolean,
+): Promise<FedFlight[]> {
+	if (expectNone) return around(db, listings);
 	const onTheDay = await numbered(
 		db,
 		daysByNumber(listings, (record) => [compactNumber(record)]),
@@ -84,8 +95,6 @@ export async function candidatesFor(db: Db, listings: Listing[], { source }: Mat
 		return !report || !repeats(record, report);
 	});
 	if (unsettled.length === 0) return onTheDay;
-
-	const wanted = daysByNumber(unsettled, (record) => [...numbersOf(record), ...(record.codeshares ?? [])]);
-	const around = await numbered(db, wanted, MAX_MOVE_DAYS);
-	return Array.from(groupBy([...onTheDay, ...around], ({ id }) => id).values(), ([flight]) => flight);
+	const found = [...onTheDay, ...(await around(db, unsettled))];
+	return Array.from(groupBy(found, ({ id }) => id).values(), ([flight]) => flight);
 }

@@ -25,6 +25,17 @@ export class BoardSpans {
 		return [...this.boards.departures.values(), ...this.boards.arrivals.values()];
 	}
 
+	/** Those that add something to what a source covers already. */
+	beyond(covered: BoardSpan[]): BoardSpan[] {
+		const within = new Set(
+			covered.map(({ airportId, direction, live, earliest, latest }) => {
+				const span = this.boards[direction].get(airportId);
+				return span && (live || !span.live) && span.earliest >= earliest && span.latest <= latest ? span : undefined;
+			}),
+		);
+		return this.list().filter((span) => !within.has(span));
+	}
+
 	private widen(direction: Direction, airportId: string, time: Instant, live: boolean): void {
 		const span = this.boards[direction].get(airportId);
 		if (!span) this.boards[direction].set(airportId, { airportId, direction, live, earliest: time, latest: time });
@@ -37,6 +48,7 @@ export class BoardSpans {
 }
 
 export async function widenCoverage({ db, bus }: Context, source: string, spans: BoardSpan[]): Promise<void> {
+	if (spans.length === 0) return;
 	// In one order, so that two imports of a source cannot deadlock.
 	const changed = await queryRows(
 		db,

@@ -1,5 +1,6 @@
-import { at, record } from "@flight-planner/core/testing/records";
-import { eq } from "drizzle-orm";
+import { at, merged, record } from "@flight-planner/core/testing/records";
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 
 import { Refusal } from "../http/refusal";
@@ -8,6 +9,8 @@ import { trips } from "../trips/tables";
 import { ingest, MAX_MISSING_COUNTED } from "./ingest";
 import { coverageOf, freshnessOf, listSources, markSource } from "./sources";
 import { coverage, flights, sources } from "./tables";
+import { COPY_TARGET, fedFlights } from "./transfer";
+import { moveStragglers } from "./upkeep";
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -54,6 +57,30 @@ describe("importing", () => {
 		expect(await take("a", [lh400(text), lh402()])).toMatchObject({ flights: 2, added: 0, changed: 0, unchanged: 2 });
 		expect(await stored()).toEqual(before);
 		expect(await take("a", [lh400({ gate: "A5" })])).toMatchObject({ changed: 1, missing: 1, withdrawn: 0 });
+	});
+
+	test("every field survives the way in and out, new or updated", async () => {
+		const times = ["estDep", "estArr", "actDep", "actArr", "boardingAt", "gateClosesAt"];
+		const texts = ["terminal", "gate", "desks", "arrTerminal", "belt", "divertedTo", "tourOperator"];
+		const full = (round) =>
+			lh400({
+				...Object.fromEntries(times.map((name, place) => [name, at(`1${place}:0${round}`)])),
+				...Object.fromEntries(texts.map((name) => [name, `${name} ${round}`])),
+				codeshares: ["AC9001", "UA8840"],
+				aliases: ["CL400"],
+				earlierStops: ["BER"],
+				laterStops: ["MEX"],
+				service: "charter",
+				phase: "diverted",
+				sourceKey: 'a\\"b',
+			});
+		for (const rounds of [[1], [1, 2]]) {
+			await take("a", [full(rounds.at(-1))]);
+			const [{ id, lastPolledAt, ...back }] = await fedFlights(server.ctx.db, sql`true`);
+			expect(merged(...rounds.map((round) => ["a", full(round)]))).toEqual({ ...back, id: "id", lastPolledAt: null });
+		}
+		const written = COPY_TARGET.match(/\w+/g).slice(1).concat("sample", "editor_id", "merged_into");
+		expect(written.sort()).toEqual(Object.keys(getTableColumns(flights)).map(toSnakeCase).sort());
 	});
 
 	test("a dry run reports the same and stores nothing", async () => {
@@ -136,6 +163,10 @@ describe("travellers", () => {
 		for (const trip of tracked) expect(await trip.flight()).toMatchObject(one);
 		expect((await server.stranger.get(`/flights/${both[1].id}`)).body).toMatchObject(one);
 		expect(await take("lufthansa", [record("LH9355 ORD-LHR", "20:00")])).toMatchObject({ unchanged: 1 });
+
+		await server.ctx.db.update(trips).set({ flightId: both[1].id });
+		await moveStragglers(server.ctx);
+		for (const trip of tracked) expect(await trip.flight()).toMatchObject(one);
 	});
 
 	test("are told of a withdrawal, which the next timetable can take back", async () => {

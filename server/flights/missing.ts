@@ -12,6 +12,7 @@ import { among } from "../tracking/bulk";
 
 import type { BoardSpan } from "./coverage";
 import { flights } from "./tables";
+import type { Tally } from "./tally";
 import { fedFlights } from "./transfer";
 import { inTurn } from "./turn";
 import { write } from "./writes";
@@ -26,7 +27,7 @@ export type Search = {
 	/** Where the source had flights before this import. */
 	boards: BoardSpan[];
 	span: Span;
-	seen: ReadonlyMap<string, unknown>;
+	seen: Tally;
 	/** Numbers of rows that could not be read. */
 	spared: Set<string>;
 	limit: number;
@@ -37,7 +38,7 @@ export async function findMissing({ db }: Context, search: Search): Promise<stri
 	const boards = search.boards.filter(({ earliest, latest }) => earliest <= span.latest && latest >= span.earliest);
 	const during = sql`between greatest(board.earliest, ${span.earliest}) and least(board.latest, ${span.latest})`;
 	const origins = boards.filter(({ direction }) => direction === "departures").map(({ airportId }) => airportId);
-	const enough = limit + seen.size;
+	const enough = limit + seen.counts.flights;
 	const together = enough > ROWS_A_QUERY ? BOARDS_A_QUERY : boards.length;
 	const missing = new Set<string>();
 	for (let at = 0; at < boards.length && missing.size < limit; at += together) {

@@ -32,26 +32,44 @@ export async function fedFlights(db: Db, which: SQL): Promise<FedFlight[]> {
 
 export const rowOf = (flight: FedFlight) => ({ ...flight, reports: packReports(flight) });
 
-export const COPY_TARGET = `flights (${NAMES.map((name) => `"${toSnakeCase(name)}"`).join(", ")}, source, reports)`;
-
 const ESCAPES: Record<string, string> = { "\\": "\\\\", "\t": "\\t", "\n": "\\n", "\r": "\\r" };
-const SPECIAL = /[\\\t\n\r]/;
-const escaped = (text: string): string =>
-	SPECIAL.test(text) ? text.replace(/[\\\t\n\r]/g, (character) => ESCAPES[character] ?? "") : text;
 
-function cellOf(value: string | boolean | string[] | null): string {
-	if (value === null) return "\\N";
-	if (typeof value === "string") return escaped(value);
-	if (typeof value === "boolean") return value ? "t" : "f";
-	return value.length === 0 ? "{}" : escaped(`{${JSON.stringify(value).slice(1, -1)}}`);
-}
+const text = (value: string | null): string | null =>
+	value && value.replace(/[\\\t\n\r]/g, (character) => ESCAPES[character] ?? "");
+const list = (values: string[]): string | null =>
+	values.length > 0 ? text(`{${JSON.stringify(values).slice(1, -1)}}`) : "{}";
+const flag = (value: boolean): string => (value ? "t" : "f");
 
-/** New flights in the text format of COPY. */
-export function copyText(added: FedFlight[]): Buffer<ArrayBuffer> {
-	const lines = added.map((flight) => {
-		const cells = NAMES.map((name) => cellOf(flight[name]));
-		cells.push("provider", `${escaped(packReports(flight))}\n`);
-		return cells.join("\t");
-	});
-	return Buffer.from(lines.join(""));
+export const COPY_TARGET = `flights (
+	id, carrier_code, number, date, dep_airport_id, arr_airport_id, phase, source,
+	sched_dep, sched_arr, est_dep, est_arr, act_dep, act_arr, boarding_at, gate_closes_at, last_polled_at,
+	terminal, gate, previous_gate, desks, arr_terminal, belt, diverted_to, tour_operator, reports,
+	codeshares, aliases, earlier_stops, later_stops, withdrawn, is_charter, live, listed
+)`;
+
+/** Written out, as a loop over the columns takes several times as long. A test checks that none is missing. */
+// prettier-ignore
+const lineOf = (f: FedFlight): string => [
+	f.id, f.carrierCode, f.number, f.date, f.depAirportId, f.arrAirportId, f.phase, "provider",
+	f.schedDep, f.schedArr, f.estDep, f.estArr, f.actDep, f.actArr, f.boardingAt, f.gateClosesAt, f.lastPolledAt,
+	text(f.terminal), text(f.gate), text(f.previousGate), text(f.desks), text(f.arrTerminal), text(f.belt),
+	text(f.divertedTo), text(f.tourOperator), text(packReports(f)),
+	list(f.codeshares), list(f.aliases), list(f.earlierStops), list(f.laterStops),
+	flag(f.withdrawn), flag(f.isCharter), flag(f.live), flag(f.listed),
+].join("\t");
+
+/** New flights in the text format of COPY, in about `count` pieces. */
+export function copyText(added: FedFlight[], count = 1): Buffer<ArrayBuffer>[] {
+	const size = Math.ceil(added.length / count);
+	const pieces = [];
+	for (let at = 0; at < added.length; at += size)
+		pieces.push(
+			Buffer.from(
+				`${added
+					.slice(at, at + size)
+					.map(lineOf)
+					.join("\n")}\n`,
+			),
+		);
+	return pieces;
 }

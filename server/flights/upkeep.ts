@@ -1,11 +1,12 @@
 /* Keeps the flights table small and its statistics current. */
 import { setImmediate } from "node:timers/promises";
 
-import { DAY, toInstant } from "@flight-planner/core/time/units";
-import { sql } from "drizzle-orm";
+import { DAY, MINUTE, toInstant } from "@flight-planner/core/time/units";
+import { eq, isNotNull, sql } from "drizzle-orm";
 
 import { type Context, perServer } from "../context";
 import { queryRows } from "../db/database";
+import { moveTrips } from "../trips/moves";
 import { trips } from "../trips/tables";
 import { COVERAGE_CHANGED, sourceCache } from "./sources";
 import { coverage, flights, numberLinks, sources } from "./tables";
@@ -55,6 +56,17 @@ async function pruneFlights(ctx: Context, before: string): Promise<void> {
 	}
 }
 
+/** A trip saved in the very moment that its flight was merged has missed the move. */
+export const moveStragglers = (ctx: Context) =>
+	inTurn(ctx, async ({ tx }) => {
+		const left = await tx
+			.selectDistinct({ id: flights.id, into: flights.mergedInto })
+			.from(flights)
+			.innerJoin(trips, eq(trips.flightId, flights.id))
+			.where(isNotNull(flights.mergedInto));
+		for (const { id, into } of left) if (into) await moveTrips(ctx, tx, id, into);
+	});
+
 async function prune(ctx: Context): Promise<void> {
 	const { db, bus } = ctx;
 	const before = toInstant(ctx.clock.ms() - KEPT_DAYS * DAY);
@@ -78,4 +90,5 @@ export function startFlightStore(ctx: Context): void {
 	// Its subscription must come before that of any cache built on it.
 	sourceCache(ctx);
 	ctx.chores.onPrune(() => prune(ctx));
+	ctx.chores.every("stragglers", MINUTE, () => moveStragglers(ctx));
 }

@@ -21,12 +21,12 @@ export type Change = { was: FedFlight; flight: FedFlight };
 export type Writes = {
 	added?: FedFlight[];
 	/** `copyText(added)`, where that was made ahead. */
-	addedText?: Buffer<ArrayBuffer>;
+	addedText?: Buffer<ArrayBuffer>[];
 	changed?: Change[];
 	merged?: { was: FedFlight; into: string }[];
 };
 
-async function linkNumbers(tx: Db, stored: FedFlight[]): Promise<void> {
+async function linkNumbers(db: Db, stored: FedFlight[]): Promise<void> {
 	const links = new Map<string, string[]>();
 	for (const flight of stored) {
 		if (flight.codeshares.length + flight.aliases.length === 0) continue;
@@ -34,7 +34,7 @@ async function linkNumbers(tx: Db, stored: FedFlight[]): Promise<void> {
 			links.set(`${other} ${compactNumber(flight)}`, [other, flight.carrierCode, flight.number]);
 	}
 	if (links.size === 0) return;
-	await tx.execute(sql`
+	await db.execute(sql`
 		insert into ${numberLinks} (other_number, carrier_code, number)
 		select value->>0, value->>1, value->>2 from json_array_elements(${JSON.stringify([...links.values()])}::json)
 		on conflict do nothing`);
@@ -52,9 +52,11 @@ function boardNews(shown: FedFlight[]): Set<string> {
 export async function write(ctx: Context, { tx, copy }: Turn, writes: Writes, onSent?: () => void): Promise<void> {
 	const { added = [], addedText, changed = [], merged = [] } = writes;
 	const updated = changed.map(({ flight }) => flight);
+	// Pieces that commit on their own must not be left without their links by a crash.
+	const inPieces = addedText && addedText.length > 1;
+	await linkNumbers(inPieces ? ctx.db : tx, [...added, ...updated]);
 	if (added.length > 0) await copy(COPY_TARGET, addedText ?? copyText(added), onSent);
 	await updateMany(tx, flights, "id", updated.map(rowOf));
-	await linkNumbers(tx, [...added, ...updated]);
 	for (const { was, into } of merged) {
 		// Also moves on whatever pointed at this flight, so that `mergedInto` is always one hop.
 		await tx
