@@ -25,6 +25,9 @@ export type Told = Pick<Flight, "gate" | "terminal" | "divertedTo"> & {
 
 export const routeOf = (flight: Flight): string => `${flight.depAirportId} → ${flight.arrAirportId}`;
 
+export const ticketOf = (flight: Flight): Told["ticket"] =>
+	flight.source === "manual" ? { number: displayNumber(flight), schedArr: flight.schedArr } : null;
+
 /** A traveller who has just seen the flight. A small delay is not shown as one, so it does not count as known. */
 export function toldOf(flight: TimedFlight, delayConfirmed: boolean): Told {
 	const { schedDep, estDep, gate, terminal, divertedTo } = flight;
@@ -32,7 +35,7 @@ export function toldOf(flight: TimedFlight, delayConfirmed: boolean): Told {
 	return {
 		state: stateOf(flight),
 		route: routeOf(flight),
-		ticket: flight.source === "manual" ? { number: displayNumber(flight), schedArr: flight.schedArr } : null,
+		ticket: ticketOf(flight),
 		gate,
 		terminal,
 		divertedTo,

@@ -25,11 +25,16 @@ export const watches = pgTable(
 		available: boolean().notNull(),
 		/** When the feed last vouched for the flight's values. */
 		confirmedAt: instant(),
+		/** Where a manual flight leaves from: news of that airport may bring a flight to link it to. */
+		manualOrigin: text(),
 		polledAt: instant().notNull(),
 		/** Null once polling has stopped. */
 		nextPollAt: instant(),
 	},
-	(table) => [index().on(table.nextPollAt).where(isNotNull(table.nextPollAt))],
+	(table) => [
+		index().on(table.nextPollAt).where(isNotNull(table.nextPollAt)),
+		index().on(table.manualOrigin).where(isNotNull(table.manualOrigin)),
+	],
 );
 
 export type WatchRow = typeof watches.$inferSelect;

@@ -16,11 +16,11 @@ export const AT_ONCE = toInstant(0);
  * Makes the chosen watches due. It also waits for and marks those that are due already: a sweep that holds one may
  * have read the flight before the change, and is about to put its next poll off.
  */
-export async function markDueWhere({ bus }: Context, db: Db, which: SQL | undefined): Promise<void> {
+export async function markDueWhere({ bus }: Context, db: Db, which: SQL, also?: { shown: null }): Promise<void> {
 	const inOrder = db.select({ id: watches.flightId }).from(watches).where(which).orderBy(watches.flightId);
 	const marked = await db
 		.update(watches)
-		.set({ nextPollAt: AT_ONCE })
+		.set({ nextPollAt: AT_ONCE, ...also })
 		.where(inArray(watches.flightId, inOrder.for("update")))
 		.returning({ id: watches.flightId });
 	if (marked.length > 0) await bus.publish(db, "polls", ["due"]);

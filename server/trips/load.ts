@@ -1,4 +1,5 @@
 import { isDelayConfirmed, type Snapshot } from "@flight-planner/core/alerts/snapshot";
+import { groupBy } from "@flight-planner/core/flights/group-by";
 import type { FlightEvent, TimedFlight } from "@flight-planner/core/flights/types";
 import { directory } from "@flight-planner/core/reference/bundled";
 import { completeTrip } from "@flight-planner/core/trips/complete";
@@ -62,12 +63,7 @@ async function histories(db: Db, which: SQL | undefined): Promise<Map<string, Fl
 		.crossJoinLateral(recent)
 		.where(which)
 		.orderBy(desc(recent.position));
-
-	const byFlight = new Map<string, FlightEvent[]>();
-	for (const event of events) {
-		if (!byFlight.get(event.flightId)?.push(event)) byFlight.set(event.flightId, [event]);
-	}
-	return byFlight;
+	return groupBy(events, (event) => event.flightId);
 }
 
 /** A user's trips, or one of them, by departure. At most three queries however many there are. */
