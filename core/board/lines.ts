@@ -13,7 +13,7 @@ export type Arrangement = {
 	zone: string;
 	span: Span;
 	now: Instant;
-	/** Flights that had gone by this time are folded away, so that the list opens at "now". Null shows them all. */
+	/** Gone flights that were due before this time are folded away, so that the list opens at "now". Null shows them all. */
 	foldedAt: Instant | null;
 };
 

@@ -17,10 +17,12 @@ export type BoardRow = {
 	/** The estimate or actual time that a source gave, where it differs from the scheduled one. */
 	revised: Instant | null;
 	hourMs: number;
-	/** When the row passes the "now" line, unless its status takes it there sooner. */
+	/** When it is expected to go, or went. */
 	dueMs: number;
 	/** It stands above the "now" line. */
 	gone: boolean;
+	/** Its latest time has passed. */
+	overdue: boolean;
 	delayMin: number;
 	/** Where the number ends, or for an arrival where it began, and the stops between, in flying order. */
 	place: string;
@@ -36,7 +38,7 @@ export type BoardRow = {
 
 export type RowContext = { direction: Direction; zone: string; directory: Directory };
 
-/** How long a flight that is known not to have gone stays below the line once its latest time has passed. */
+/** Some sources never report a flight gone, so one without news leaves the line this long after its latest time. */
 const OVERDUE_MS = 30 * MINUTE;
 
 const isDone = (flight: Flight, direction: Direction): boolean =>
@@ -79,7 +81,6 @@ export function rowMaker({ direction, zone, directory }: RowContext): (flights: 
 			.filter((one) => typeof one !== "string");
 		const carriers = [...new Set([flight, ...codeshares].map(({ carrierCode }) => carrierCode))];
 		const scheduledMs = toMs(scheduled);
-		const awaited = flight.live && !isDone(flight, direction) && !isCalledOff(flight);
 		return {
 			flight,
 			direction,
@@ -87,8 +88,9 @@ export function rowMaker({ direction, zone, directory }: RowContext): (flights: 
 			scheduledMs,
 			revised: reported && delayMin !== 0 && !isCalledOff(flight) ? reported : null,
 			hourMs: startOfHour(scheduledMs, zone),
-			dueMs: toMs(expectedTime(flight, direction, scheduled)) + (awaited ? OVERDUE_MS : 0),
+			dueMs: toMs(expectedTime(flight, direction, scheduled)),
 			gone: false,
+			overdue: false,
 			delayMin,
 			place: stops.at(departing ? -1 : 0) as string,
 			via: departing ? stops.slice(0, -1) : stops.slice(1),
@@ -112,8 +114,11 @@ export function rowMaker({ direction, zone, directory }: RowContext): (flights: 
 			const scheduled = boardTime(flight, direction);
 			if (!scheduled) continue;
 			let row = known.get(flight) ?? rowOf(flight, scheduled);
-			const gone = row.dueMs < nowMs || (isDone(flight, direction) && row.scheduledMs < nowMs);
-			if (gone !== row.gone) row = { ...row, gone };
+			const overdue = row.dueMs < nowMs;
+			const awaited =
+				flight.live && !isCalledOff(flight) && (flight.phase === "boarding" || row.dueMs + OVERDUE_MS >= nowMs);
+			const gone = isDone(flight, direction) || (overdue && !awaited);
+			if (gone !== row.gone || overdue !== row.overdue) row = { ...row, gone, overdue };
 			known.set(flight, row);
 			rows.push(row);
 		}
@@ -127,8 +132,8 @@ const NOTICEABLE_MIN = 5;
  * What may be said of a flight that has no other news. Only a source that is up can call a flight on time, and a few
  * minutes' slip, too little to count as a delay, makes it "expected".
  */
-export function punctuality({ flight, delayMin, gone }: BoardRow, feedUp: boolean): "onTime" | "expected" | null {
-	if (!feedUp || !flight.live || gone || flight.phase !== "scheduled" || flight.withdrawn) return null;
+export function punctuality({ flight, delayMin, overdue }: BoardRow, feedUp: boolean): "onTime" | "expected" | null {
+	if (!feedUp || !flight.live || overdue || flight.phase !== "scheduled" || flight.withdrawn) return null;
 	if (Math.abs(delayMin) >= DELAY_THRESHOLD_MIN) return null;
 	return delayMin >= NOTICEABLE_MIN ? "expected" : "onTime";
 }
