@@ -4,6 +4,7 @@ import { toSnakeCase } from "drizzle-orm/casing";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 
 import { Refusal } from "../http/refusal";
+import { startServer } from "../server";
 import { startTestServer } from "../testing/server";
 import { trips } from "../trips/tables";
 import { ingest, MAX_MISSING_COUNTED } from "./ingest";
@@ -119,6 +120,19 @@ describe("importing", () => {
 	test("imports at the same moment make no duplicates", async () => {
 		await Promise.all(["a", "a", "b", "c"].map((source) => take(source, many(1200))));
 		expect(await stored()).toHaveLength(1200);
+	});
+
+	test.runIf(process.env.TEST_DATABASE_URL)("nor do two servers on one PostgreSQL", async () => {
+		const second = await startServer({ ...server.ctx.config, PORT: 0 });
+		async function* read() {
+			yield rowsOf(many(13_000));
+		}
+		const reports = await Promise.all(
+			[server, second].map(({ ctx }, place) => ingest(ctx, { source: `s${place}`, read })),
+		);
+		await second.close();
+		expect(reports[0].added + reports[1].added).toBe(13_000);
+		expect(await server.ctx.db.$count(flights)).toBe(13_000);
 	});
 
 	test("manual and sample flights are never matched", async () => {
