@@ -38,8 +38,9 @@ export function CardCells({ words, ink, shape, tracked, use24h }: CellProps) {
 					{tracked && <Icon name="bookmark" size="sm" color="accent" />}
 					<Text maxFontSizeMultiplier={2} style={[ink.city, stacked ? styles.whole : styles.rest]}>
 						{words.city}
-						<Text style={ink.code}>{` ${words.code}`}</Text>
-						{words.via ? <Text style={ink.note}>{` ${words.via}`}</Text> : null}
+						<Text style={ink.code}>{` ${words.code} `}</Text>
+						{words.charter ? <Text style={ink.badge}>{`\u00a0${words.charter}\u00a0`}</Text> : null}
+						{words.via ? <Text style={ink.note}>{words.charter ? ` ${words.via}` : words.via}</Text> : null}
 					</Text>
 					<Text maxFontSizeMultiplier={2} style={[ink.status[status.tone], !stacked && styles.status]}>
 						{status.text}
@@ -51,12 +52,12 @@ export function CardCells({ words, ink, shape, tracked, use24h }: CellProps) {
 						numberOfLines={stacked ? undefined : 1}
 						style={[ink.note, stacked ? styles.whole : styles.rest]}
 					>
-						<Text style={ink.figure}>{words.number}</Text>{" "}
-						{words.charter ? <Text style={ink.badge}>{`\u00a0${words.charter}\u00a0`}</Text> : null}
+						<Text style={ink.figure}>{words.number}</Text>
 						{` ${details}`}
 					</Text>
 					<Text maxFontSizeMultiplier={2} style={ink.code}>
-						{words.terminal ? `${shortTerminal(words.terminal)} ` : null}
+						{words.terminal ? shortTerminal(words.terminal) : null}
+						{words.terminal && (words.gate ?? words.belt) ? " " : null}
 						{words.oldGate ? <Text style={ink.oldTime}>{words.oldGate}</Text> : null}
 						{words.oldGate ? " " : null}
 						<Text style={words.oldGate ? ink.newGate : ink.gate}>{words.gate ?? words.belt}</Text>

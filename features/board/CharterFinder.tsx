@@ -8,6 +8,7 @@ import type { Instant } from "@flight-planner/core/time/units";
 import { localDateOf } from "@flight-planner/core/time/zones";
 import { router } from "expo-router";
 import { Fragment, useEffect, useEffectEvent, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
@@ -16,6 +17,7 @@ import { SearchField } from "@/components/Field";
 import { Column } from "@/components/Flex";
 import { Sheet } from "@/components/Sheet";
 import { Txt } from "@/components/Txt";
+import { space } from "@/constants/scales";
 import { useAction } from "@/hooks/useAction";
 import type { BoardData } from "@/store/board-cache";
 import { fetchBoard } from "@/store/board-feed";
@@ -97,7 +99,11 @@ export function CharterFinder({
 		>
 			{error && <Banner tone="bad" text={error} action={{ label: say("common.retry"), onPress: load }} />}
 			{!data && !error && <Loading />}
-			{data?.feed === "sample" && <Banner tone="late" text={say("board.about.sample")} />}
+			{data?.feed === "sample" && (
+				<Txt kind="note" color="late">
+					{say("board.about.sample")}
+				</Txt>
+			)}
 			{data?.feed === "unavailable" && (
 				<Banner tone="bad" text={say("status.unavailable")} hint={say("board.lastValuesUndated")} />
 			)}
@@ -117,7 +123,7 @@ export function CharterFinder({
 				{rows.slice(0, limit).map((row, index) => (
 					<Fragment key={row.flight.id}>
 						{dayOf(row) !== dayOf(rows[index - 1]) && (
-							<Txt kind="eyebrow" role="heading" aria-level={2}>
+							<Txt kind="eyebrow" role="heading" aria-level={2} style={index > 0 && styles.day}>
 								{`${formatDate(localDateOf(row.scheduled, zone), timeStyle)} · ${zoneLabel(row.scheduled, zone)}`}
 							</Txt>
 						)}
@@ -135,3 +141,5 @@ export function CharterFinder({
 		</Sheet>
 	);
 }
+
+const styles = StyleSheet.create({ day: { marginTop: space.md } });

@@ -6,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/Button";
 import { SearchField } from "@/components/Field";
 import { Row } from "@/components/Flex";
-import { Pill } from "@/components/Pill";
 import { Touch } from "@/components/Touch";
 import { Txt } from "@/components/Txt";
 import { corner, space, TOUCH_SIZE } from "@/constants/scales";
@@ -25,78 +24,64 @@ type Props = {
 	onFilters: () => void;
 };
 
-export function Controls({ view: { direction, date, filter }, counts, shape, onDate, onFilters }: Props) {
+export function Controls({ view: { direction, date, filter }, counts, shape: { form }, onDate, onFilters }: Props) {
 	const { say } = useWords();
-	const palette = usePalette();
-	const chosen = choicesMade(filter);
-	const stacked = shape.form === "stacked";
-	return (
-		<View style={shape.form === "table" ? styles.oneLine : styles.lines}>
-			<Row wrap={stacked} style={shape.form === "table" && styles.grow}>
-				<DirectionSwitch direction={direction} stacked={stacked} />
-				<View style={stacked ? styles.wholeLine : styles.grow}>
-					<SearchField
-						label={say("board.search")}
-						placeholder={say(shape.form === "table" ? "board.search" : "board.searchShort")}
-						value={filter.query}
-						onChangeText={(query) => changeFilter({ query })}
-					/>
-				</View>
+	const directions = <DirectionSwitch direction={direction} />;
+	const search = (
+		<View style={styles.grow}>
+			<SearchField
+				label={say("board.search")}
+				placeholder={say(`board.searchHint.${form}`)}
+				value={filter.query}
+				onChangeText={(query) => changeFilter({ query })}
+			/>
+		</View>
+	);
+	const kinds = (
+		<View role="radiogroup" aria-label={say("board.kind")} style={[styles.kinds, form !== "table" && styles.grow]}>
+			{KINDS.map((kind) => (
+				<KindPill key={kind} kind={kind} count={counts?.[kind]} selected={filter.kind === kind} />
+			))}
+		</View>
+	);
+	const buttons = (
+		<SheetButtons dated={date !== null} chosen={choicesMade(filter)} onDate={onDate} onFilters={onFilters} />
+	);
+
+	if (form === "table") {
+		return (
+			<Row gap="md" style={styles.wide}>
+				{directions}
+				{search}
+				{kinds}
+				{buttons}
 			</Row>
-			<View style={styles.choices}>
-				<View
-					role="radiogroup"
-					aria-label={say("board.kind")}
-					style={[styles.kinds, shape.form !== "table" && styles.grow]}
-				>
-					{KINDS.map((kind) => (
-						<Pill
-							key={kind}
-							role="radio"
-							label={`${say(`board.kind.${kind}`)}${counts ? ` ${counts[kind]}` : ""}`}
-							selected={filter.kind === kind}
-							onPress={() => changeFilter({ kind })}
-						/>
-					))}
-				</View>
-				<View style={shape.largeText && stacked ? undefined : styles.buttons}>
-					<IconButton
-						icon={date ? "calendar" : "calendar-outline"}
-						color={date ? "accent" : "text"}
-						label={say("board.date")}
-						onPress={onDate}
-					/>
-					<View>
-						<IconButton
-							icon="options-outline"
-							color={chosen > 0 ? "accent" : "text"}
-							label={chosen > 0 ? say("board.filtersChosen", { count: chosen }) : say("board.filters")}
-							onPress={onFilters}
-						/>
-						{chosen > 0 && (
-							<Txt aria-hidden kind="tag" color="onAccent" style={[styles.count, { backgroundColor: palette.accent }]}>
-								{chosen}
-							</Txt>
-						)}
-					</View>
-				</View>
-			</View>
+		);
+	}
+	return (
+		<View style={styles.lines}>
+			{form === "stacked" && <View style={styles.ownLine}>{directions}</View>}
+			<Row>
+				{form === "compact" && directions}
+				{search}
+				{form === "stacked" && buttons}
+			</Row>
+			<Row gap="hair" style={styles.choices}>
+				{kinds}
+				{form === "compact" && buttons}
+			</Row>
 		</View>
 	);
 }
 
-function DirectionSwitch({ direction, stacked }: { direction: Direction; stacked: boolean }) {
+function DirectionSwitch({ direction }: { direction: Direction }) {
 	const { say } = useWords();
 	const palette = usePalette();
 	return (
 		<View
 			role="radiogroup"
 			aria-label={say("board.direction")}
-			style={[
-				styles.switch,
-				stacked && styles.wholeLine,
-				{ backgroundColor: palette.card, borderColor: palette.border },
-			]}
+			style={[styles.switch, { backgroundColor: palette.card, borderColor: palette.border }]}
 		>
 			{DIRECTIONS.map((option) => (
 				<Touch
@@ -117,11 +102,58 @@ function DirectionSwitch({ direction, stacked }: { direction: Direction; stacked
 	);
 }
 
+/** Slimmer than the kit's pill, so that all three fit a phone with their counts. */
+function KindPill({ kind, count, selected }: { kind: Kind; count: number | undefined; selected: boolean }) {
+	const { say } = useWords();
+	const palette = usePalette();
+	const look = selected ? { backgroundColor: palette.accentWash, borderColor: palette.accent } : null;
+	return (
+		<Touch role="radio" aria-checked={selected} onPress={() => changeFilter({ kind })} style={styles.target}>
+			<View style={[styles.pill, { borderColor: palette.border }, look]}>
+				<Txt kind="note" color={selected ? "accent" : "text"} center style={styles.kind}>
+					{say(`board.kind.${kind}`)}
+					<Txt kind="tag" color={selected ? "accent" : "hint"}>
+						{count === undefined ? "" : ` ${count}`}
+					</Txt>
+				</Txt>
+			</View>
+		</Touch>
+	);
+}
+
+type ButtonsProps = Pick<Props, "onDate" | "onFilters"> & { dated: boolean; chosen: number };
+
+function SheetButtons({ dated, chosen, onDate, onFilters }: ButtonsProps) {
+	const { say } = useWords();
+	const palette = usePalette();
+	return (
+		<View style={styles.buttons}>
+			<IconButton
+				icon={dated ? "calendar" : "calendar-outline"}
+				color={dated ? "accent" : "text"}
+				label={say("board.date")}
+				onPress={onDate}
+			/>
+			<IconButton
+				icon="options-outline"
+				color={chosen > 0 ? "accent" : "text"}
+				label={chosen > 0 ? say("board.filtersChosen", { count: chosen }) : say("board.filters")}
+				onPress={onFilters}
+			/>
+			{chosen > 0 && (
+				<Txt aria-hidden kind="tag" color="onAccent" style={[styles.count, { backgroundColor: palette.accent }]}>
+					{chosen}
+				</Txt>
+			)}
+		</View>
+	);
+}
+
 const styles = StyleSheet.create({
 	lines: { paddingTop: space.sm, gap: space.hair },
-	oneLine: { flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: space.sm },
+	wide: { paddingVertical: space.sm },
+	ownLine: { paddingBottom: space.xs },
 	grow: { flex: 1, minWidth: 0 },
-	wholeLine: { width: "100%" },
 	switch: { flexDirection: "row", flexWrap: "wrap", borderRadius: corner.field, borderWidth: 1 },
 	option: { flexGrow: 1, minHeight: TOUCH_SIZE, padding: space.hair + 1 },
 	thumb: {
@@ -131,8 +163,18 @@ const styles = StyleSheet.create({
 		paddingHorizontal: space.sm,
 		borderRadius: corner.tag,
 	},
-	choices: { flexDirection: "row", alignItems: "flex-start" },
+	choices: { alignItems: "flex-start" },
 	kinds: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
+	target: {
+		flexGrow: 1,
+		maxWidth: "100%",
+		minHeight: TOUCH_SIZE,
+		minWidth: TOUCH_SIZE,
+		justifyContent: "center",
+		paddingVertical: space.hair,
+	},
+	pill: { paddingHorizontal: space.sm - 1, paddingVertical: space.sm - 2, borderRadius: corner.panel, borderWidth: 1 },
+	kind: { fontWeight: "600" },
 	buttons: { flexDirection: "row" },
 	count: {
 		position: "absolute",

@@ -14,6 +14,8 @@ import { tick } from "@/services/haptics";
 type Props = { hours: HourLoad[]; zone: string; now: Instant; onJump: (hourMs: number) => void };
 
 const BAR_HEIGHT = 24;
+/** An alpha that lets the late and the cancelled stand out. */
+const FAINT = "70";
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
 
 /** Flights by hour, with the late and the cancelled in colour. The bars are too thin to be buttons, so it is one slider. */
@@ -76,7 +78,7 @@ export function HourBars({ hours, zone, now, onJump }: Props) {
 							styles.bar,
 							{
 								height: Math.max(space.hair, flights * unit),
-								backgroundColor: palette[at === marked ? "accent" : flights > 0 ? "fieldBorder" : "border"],
+								backgroundColor: at === marked ? palette.accent : `${palette.fieldBorder}${FAINT}`,
 							},
 						]}
 					>
@@ -99,7 +101,7 @@ export function HourBars({ hours, zone, now, onJump }: Props) {
 const styles = StyleSheet.create({
 	slider: { flexGrow: 1, flexBasis: 120, minHeight: TOUCH_SIZE, justifyContent: "flex-end", cursor: "pointer" },
 	// A touch is measured from the view that it lands on, which must be the slider itself.
-	bars: { height: BAR_HEIGHT, flexDirection: "row", alignItems: "flex-end", gap: 1, pointerEvents: "none" },
+	bars: { height: BAR_HEIGHT, flexDirection: "row", alignItems: "flex-end", gap: space.hair, pointerEvents: "none" },
 	bar: { flex: 1, borderRadius: space.hair, overflow: "hidden" },
 	axis: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", pointerEvents: "none" },
 });

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "space-between",
 		columnGap: space.sm,
-		paddingVertical: space.xs,
+		paddingVertical: space.xs + space.hair,
 	},
 	words: { flexShrink: 1 },
 	rule: { flexGrow: 1, height: space.hair, borderRadius: corner.round },

@@ -69,13 +69,13 @@ export function TableHead({ direction }: { direction: Direction }) {
 }
 
 const columns = StyleSheet.create({
-	time: { flex: 10 },
-	place: { flex: 22 },
+	time: { flex: 9 },
+	place: { flex: 20 },
 	number: { flex: 10 },
 	airline: { flex: 22 },
 	terminal: { flex: 9 },
 	gate: { flex: 8 },
-	status: { flex: 18 },
+	status: { flex: 21 },
 });
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ import type { Instant } from "@flight-planner/core/time/units";
 import { localDateOf } from "@flight-planner/core/time/zones";
 
 import { describeStatus, type StatusWords } from "@/i18n/flight-status";
+import type { Say } from "@/i18n/phrases";
 import type { Wording } from "@/store/wording";
 
 /** What every row of one board is worded with. */
@@ -32,7 +33,9 @@ export function statusWords(row: BoardRow, { say, feedUp }: BoardVoice): StatusW
 	const claim = punctuality(row, feedUp);
 	if (claim === "onTime") return { text: say("status.onTime"), tone: "good" };
 	if (claim === "expected") return { text: say("board.expected"), tone: "hint" };
-	return describeStatus(say, row.flight, row.direction);
+	// To someone who waits for it, "Departed" would read as if it had left this airport.
+	const inTheAir: Say = (id, slots) => say(id === "status.departed" ? "board.inTheAir" : id, slots);
+	return describeStatus(row.direction === "arrivals" ? inTheAir : say, row.flight, row.direction);
 }
 
 export type RowWords = ReturnType<typeof wordRow>;

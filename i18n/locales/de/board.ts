@@ -26,7 +26,6 @@ export const board: typeof english = {
 	"board.departures": "Abflug",
 	"board.arrivals": "Ankunft",
 	"board.search": "Nach Flug, Stadt oder Airline suchen",
-	"board.searchShort": "Flug oder Stadt",
 	"board.kind": "Art des Flugs",
 	"board.kind.all": "Alle",
 	"board.kind.scheduled": "Linie",
@@ -113,4 +112,8 @@ export const board: typeof english = {
 	"board.noCharter": "Kein solcher Charterflug in den nächsten zwei Wochen",
 	"board.noCharterHint":
 		"Manche erscheinen erst Tage vorher. Trage deinen selbst ein; die Reise bietet eine Verknüpfung an, sobald er erscheint.",
+	"board.searchHint.table": "Nach Flug, Stadt oder Airline suchen",
+	"board.searchHint.compact": "Flug oder Stadt",
+	"board.searchHint.stacked": "Suchen",
+	"board.inTheAir": "Im Flug",
 };

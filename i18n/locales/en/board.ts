@@ -24,7 +24,6 @@ export const board = {
 	"board.departures": "Departures",
 	"board.arrivals": "Arrivals",
 	"board.search": "Search by flight, city or airline",
-	"board.searchShort": "Flight or city",
 	"board.kind": "Kind of flight",
 	"board.kind.all": "All",
 	"board.kind.scheduled": "Scheduled",
@@ -110,4 +109,8 @@ export const board = {
 	"board.noCharter": "No such charter in the next two weeks",
 	"board.noCharterHint":
 		"Some are listed only days ahead. Add yours by hand, and its trip offers a link once it is listed.",
+	"board.searchHint.table": "Search by flight, city or airline",
+	"board.searchHint.compact": "Flight or city",
+	"board.searchHint.stacked": "Search",
+	"board.inTheAir": "In the air",
 };

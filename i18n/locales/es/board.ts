@@ -26,7 +26,6 @@ export const board: typeof english = {
 	"board.departures": "Salidas",
 	"board.arrivals": "Llegadas",
 	"board.search": "Buscar por vuelo, ciudad o aerolínea",
-	"board.searchShort": "Vuelo o ciudad",
 	"board.kind": "Tipo de vuelo",
 	"board.kind.all": "Todos",
 	"board.kind.scheduled": "Regular",
@@ -113,4 +112,8 @@ export const board: typeof english = {
 	"board.noCharter": "No hay un chárter así en las próximas dos semanas",
 	"board.noCharterHint":
 		"Algunos aparecen solo días antes. Añade el tuyo a mano y el viaje ofrecerá vincularlo cuando aparezca.",
+	"board.searchHint.table": "Buscar por vuelo, ciudad o aerolínea",
+	"board.searchHint.compact": "Vuelo o ciudad",
+	"board.searchHint.stacked": "Buscar",
+	"board.inTheAir": "En vuelo",
 };
