@@ -3,7 +3,7 @@ import type { Span } from "@flight-planner/core/board/span";
 import type { BoardEvent, BoardPage, Direction } from "@flight-planner/core/board/types";
 import { boardTime, expectedTime, inWindow } from "@flight-planner/core/board/window";
 import type { Flight } from "@flight-planner/core/flights/types";
-import { type LocalDate, MINUTE, SECOND, toInstant } from "@flight-planner/core/time/units";
+import { type LocalDate, MINUTE, toInstant } from "@flight-planner/core/time/units";
 import { auditTime, combineLatest, distinctUntilChanged, filter, map, Subject } from "rxjs";
 import { create } from "zustand";
 
@@ -14,6 +14,7 @@ import { connected$, foreground$ } from "@/services/presence";
 import { framesOf, sendFrame, socketReady$ } from "@/services/socket";
 
 import { type BoardData, cacheBoard, cachedBoard } from "./board-cache";
+import { clearHighlights, highlight } from "./board-highlights";
 
 export type BoardAddress = { airport: string; direction: Direction; date: LocalDate | null };
 type Fetch = Pick<BoardAddress, "airport" | "direction"> & Span & { charter?: true };
@@ -32,11 +33,7 @@ export type BoardFeed = {
 const EMPTY: BoardFeed = { name: null, data: null, fetched: null, busy: null, error: null };
 export const useBoardFeed = create<BoardFeed>()(() => EMPTY);
 
-/** The ids of flights that have just changed. */
-export const useJustChanged = create<Record<string, true>>()(() => ({}));
-
 const PAGE_SIZE = 5000;
-const HIGHLIGHT_MS = 4 * SECOND;
 const CACHE_EVERY_MS = MINUTE;
 
 export const nameOf = ({ airport, direction, date }: BoardAddress): string =>
@@ -62,20 +59,6 @@ export async function fetchBoard({ airport, ...params }: Fetch, signal?: AbortSi
 		}
 		cursor = page.next;
 	}
-}
-
-const latestHighlight = new Map<string, string[]>();
-
-function highlight(ids: string[]): void {
-	if (ids.length === 0) return;
-	const publish = () =>
-		useJustChanged.setState(Object.fromEntries([...latestHighlight.keys()].map((id) => [id, true])), true);
-	for (const id of ids) latestHighlight.set(id, ids);
-	publish();
-	setTimeout(() => {
-		for (const id of ids) if (latestHighlight.get(id) === ids) latestHighlight.delete(id);
-		publish();
-	}, HIGHLIGHT_MS);
 }
 
 /** Flights still to come, soonest first, and then those that have gone. */
@@ -201,6 +184,7 @@ export function followBoard(address: BoardAddress, span: Span): () => void {
 	return () => {
 		abort.abort();
 		clearTimeout(retry);
+		clearHighlights();
 		subscriptions.forEach((subscription) => subscription.unsubscribe());
 		sendFrame({ type: "board.watch", airport: null, direction });
 		save();

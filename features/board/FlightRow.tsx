@@ -6,7 +6,7 @@ import { Touch } from "@/components/Touch";
 import { washOf } from "@/constants/palette";
 import { corner, space, TOUCH_SIZE } from "@/constants/scales";
 import { usePalette } from "@/hooks/usePalette";
-import { useJustChanged } from "@/store/board-feed";
+import { useJustChanged } from "@/store/board-highlights";
 import { useTripView } from "@/store/trips";
 
 import { CardCells } from "./CardCells";
