@@ -9,7 +9,7 @@ export const among = (column: Column, ids: readonly string[]): SQL =>
 	sql`${column} = any(${`{${ids.join(",")}}`}::uuid[])`;
 
 const list = (keys: string[], part: (key: string) => string) => sql.raw(keys.map(part).join(", "));
-const columnName = (key: string) => `"${toSnakeCase(key)}"`;
+const columnName = (table: PgTable, key: string) => `"${toSnakeCase(getTableColumns(table)[key]?.name ?? key)}"`;
 
 function recordsOf(table: PgTable, keys: string[], rows: object[]): SQL {
 	const columns = getTableColumns(table);
@@ -21,7 +21,9 @@ function recordsOf(table: PgTable, keys: string[], rows: object[]): SQL {
 export async function insertMany<Table extends PgTable>(db: Db, table: Table, rows: Table["$inferInsert"][]) {
 	if (!rows[0]) return;
 	const keys = Object.keys(rows[0]);
-	await db.execute(sql`insert into ${table} (${list(keys, columnName)}) select * from ${recordsOf(table, keys, rows)}`);
+	await db.execute(
+		sql`insert into ${table} (${list(keys, (key) => columnName(table, key))}) select * from ${recordsOf(table, keys, rows)}`,
+	);
 }
 
 /** Updates the row that each one's `by` names, which must be a uuid. All rows must have the same keys. */
@@ -37,7 +39,7 @@ export async function updateMany<Table extends PgTable, Key extends keyof Table[
 	const column = getTableColumns(table)[by] as Column;
 	// The list of ids lets the planner use the index, as it cannot tell how many records there are.
 	await db.execute(sql`
-		update ${table} set ${list(changed, (key) => `${columnName(key)} = given."${key}"`)}
+		update ${table} set ${list(changed, (key) => `${columnName(table, key)} = given."${key}"`)}
 		from ${recordsOf(table, keys, rows)}
 		where ${column} = given.${sql.identifier(by)} and ${among(
 			column,

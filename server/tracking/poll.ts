@@ -41,7 +41,14 @@ export async function pollWatches(ctx: Context, tx: Db, held: WatchRow[]): Promi
 		const watch = watchOf.get(flight.id);
 		if (!watch) continue;
 		const next = nextPollAt(flight, toMs(now));
-		const visit = { flightId: flight.id, polledAt: now, nextPollAt: next, confirmedAt: flight.lastPolledAt };
+		const manualOrigin = flight.source === "manual" && next ? flight.depAirportId : null;
+		const visit = {
+			flightId: flight.id,
+			polledAt: now,
+			nextPollAt: next,
+			confirmedAt: flight.lastPolledAt,
+			manualOrigin,
+		};
 		// Nothing would ever clear the warning on a flight that is polled no more.
 		const available = reached || next === null;
 		const shown = digest(JSON.stringify([timeless(flight), available, timeless(offers.get(flight.id))]));
@@ -53,8 +60,7 @@ export async function pollWatches(ctx: Context, tx: Db, held: WatchRow[]): Promi
 		const seen = snapshotOf(flight, watch.seen);
 		const stamp = { flightId: flight.id, at: now };
 		const events = changesBetween(watch.seen, seen).map((change) => ({ id: randomUUID(), ...stamp, ...change }));
-		const manualOrigin = flight.source === "manual" && next ? flight.depAirportId : null;
-		altered.push({ ...visit, seen, shown, available, manualOrigin });
+		altered.push({ ...visit, seen, shown, available });
 		changed.push({ flight, seen, events });
 	}
 

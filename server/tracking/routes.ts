@@ -1,27 +1,18 @@
 import { alertsRead, remindersConfirmed } from "@flight-planner/core/api/alerts";
 import { SECOND } from "@flight-planner/core/time/units";
-import { inArray } from "drizzle-orm";
 
 import type { Subject } from "../http/subject";
 import { confirmReminders, forwardAlerts, listAlerts, markRead } from "./alerts";
+import { followFeedNews } from "./feed-news";
 import { pruneTracking } from "./prune";
-import { watches } from "./tables";
-import { markDueWhere } from "./watches";
 import { workerOf } from "./worker";
 
-export const trackingRoutes: Subject = (api, ctx) => {
+export const trackingRoutes: Subject = async (api, ctx) => {
 	const { db, bus, chores } = ctx;
 	const worker = workerOf(ctx);
 
-	// A manual flight is looked at again when its airport's board changes, as the feed may now have it.
-	const changedAirports = new Set<string>();
-	bus.subscribe("boards", (items) => items.forEach((item) => changedAirports.add(item.replace(/:.*/, ""))));
-	chores.every("poll flights", SECOND, async () => {
-		const airports = [...changedAirports];
-		changedAirports.clear();
-		if (airports.length > 0) await markDueWhere(ctx, db, inArray(watches.manualOrigin, airports));
-		await worker.sweep();
-	});
+	const markAffected = await followFeedNews(ctx);
+	chores.every("poll flights", SECOND, () => markAffected().then(worker.sweep));
 	bus.subscribe("polls", () => chores.run("poll flights", worker.sweep));
 	bus.subscribe("alerts", (items) => chores.run("forward alerts", () => forwardAlerts(ctx, items)));
 	chores.onPrune(() => pruneTracking(ctx));

@@ -97,9 +97,11 @@ async function flushOutbox(ctx: Context): Promise<void> {
 /** Polls every flight that is due, and resolves once their events and alerts are stored. */
 export async function pollDueFlights(ctx: Context): Promise<void> {
 	const worker = workerOf(ctx);
-	const due = lte(watches.nextPollAt, ctx.clock.now());
+	const calledMs = ctx.clock.ms();
+	// The clock may be set back meanwhile.
+	const due = () => lte(watches.nextPollAt, toInstant(Math.min(calledMs, ctx.clock.ms())));
 	// Waits for what another process is polling, and takes it over if that process dies.
-	const anyLeft = async () => (await ctx.db.select().from(watches).where(due).limit(1).for("share")).length > 0;
+	const anyLeft = async () => (await ctx.db.select().from(watches).where(due()).limit(1).for("share")).length > 0;
 	do await worker.sweep();
 	while (!worker.stopped && (await anyLeft()));
 	await flushOutbox(ctx);

@@ -54,9 +54,17 @@ export async function ensureTrip(ctx: Context, tx: Db, request: TripRequest): Pr
 		throw new Refusal(409, "too_many_trips", `You have ${MAX_TRIPS} trips. Delete an old one first.`);
 	}
 
-	// The lock makes an import of this flight either finish first or find the new watch.
-	const [row] = await tx.select().from(flights).where(eq(flights.id, flightId)).for("share");
+	// The lock makes an import of this flight either finish first or find the new watch. Samples are never imported,
+	// and the poll that writes one would wait for this lock while holding the watch.
+	const byId = eq(flights.id, flightId);
+	await tx
+		.select({ id: flights.id })
+		.from(flights)
+		.where(and(byId, eq(flights.sample, false)))
+		.for("share");
+	const [row] = await tx.select().from(flights).where(byId);
 	if (!row) throw notFound("Flight");
+	if (row.mergedInto) return ensureTrip(ctx, tx, { ...request, flightId: row.mergedInto });
 	const flight = timedFlightOf(row, ownSchedDep);
 	const seen = await watchFlight(ctx, tx, row);
 	const added = await tx
