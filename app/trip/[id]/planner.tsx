@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { PlannerScreen as default } from "@/features/planner/PlannerScreen";
