@@ -4,6 +4,9 @@ import { useEffect, useEffectEvent, useRef } from "react";
 
 import { boundsOf, MAP_PADDING, type MapCanvas, type MapScene, pointsOf, routeLineOf, styleUrlOf } from "./map-scene";
 
+/** Expo puts an imported style sheet in the first page, even from a lazy file, so this one comes with the tiles. */
+const STYLE_SHEET = `https://api.mapbox.com/mapbox-gl-js/v${mapboxgl.version}/mapbox-gl.css`;
+
 function draw(map: mapboxgl.Map, scene: MapScene): void {
 	for (const id of ["route", "stops"]) if (map.getLayer(id)) map.removeLayer(id).removeSource(id);
 	map.addLayer({
@@ -55,7 +58,12 @@ function GlMap(scene: MapScene) {
 	}, [style]);
 	useEffect(() => void redraw(), [stops]);
 
-	return <div ref={container} style={{ position: "absolute", inset: 0 }} />;
+	return (
+		<>
+			<link rel="stylesheet" href={STYLE_SHEET} />
+			<div ref={container} style={{ position: "absolute", inset: 0 }} />
+		</>
+	);
 }
 
 export function glCanvas(token: string): MapCanvas | null {
