@@ -1,6 +1,6 @@
 import { SECOND } from "@flight-planner/core/time/units";
 import { inArray } from "drizzle-orm";
-import type { Job } from "pg-boss";
+import type { JobWithMetadata } from "pg-boss";
 
 import { digest } from "../auth/secrets";
 import { type Context, perServer } from "../context";
@@ -9,13 +9,15 @@ import { coalesced } from "../tracking/coalesced";
 import { alerts } from "../tracking/tables";
 import { gorushSender } from "./gorush";
 import { jobsOf, type PushJob, QUEUE } from "./queue";
-import { type Failure, localSender, MAX_PUSHES_AT_ONCE, type Push } from "./sender";
+import { type Failure, localSender, MAX_PUSHES_AT_ONCE, type Push, PUSH_LIFETIME_SECONDS } from "./sender";
 import { pushTokens } from "./tables";
+
+type Job = JobWithMetadata<PushJob>;
 
 const MAX_PAUSE_MS = 8 * SECOND;
 
 /** The pushes of those jobs whose sign-in and alert still exist. */
-async function compose({ db }: Context, jobs: Job<PushJob>[]): Promise<Push[]> {
+async function compose({ db }: Context, jobs: Job[]): Promise<Push[]> {
 	const sessionIds = jobs.map(({ data }) => data.sessionId);
 	const alertIds = jobs.flatMap(({ data: { data } }) => (data.kind === "alert" ? [data.alertId] : []));
 	const [phones, texts] = await Promise.all([
@@ -63,10 +65,13 @@ class Courier {
 		// After an outage the oldest go first, whatever their own waits, so that stale news never follows fresh.
 		const jobs = await boss.fetch<PushJob>(QUEUE, {
 			batchSize: MAX_PUSHES_AT_ONCE,
+			includeMetadata: true,
 			ignoreStartAfter: this.pauseMs > 0,
 		});
 		if (jobs.length === 0) return false;
-		const pushes = await compose(ctx, jobs);
+		// pg-boss starts a job's retention afresh with each retry. Its times are real ones, not the demo clock's.
+		const fresh = jobs.filter(({ createdOn }) => Date.now() - createdOn.getTime() < PUSH_LIFETIME_SECONDS * SECOND);
+		const pushes = await compose(ctx, fresh);
 
 		let failures: Failure[];
 		try {
@@ -83,7 +88,7 @@ class Courier {
 		return jobs.length === MAX_PUSHES_AT_ONCE;
 	}
 
-	private async record(jobs: Job<PushJob>[], pushes: Push[], failures: Failure[]): Promise<void> {
+	private async record(jobs: Job[], pushes: Push[], failures: Failure[]): Promise<void> {
 		const { db, log, outbox } = this.ctx;
 		const boss = jobsOf(this.ctx);
 		const outcomes = new Map(failures.map(({ id, outcome }) => [id, outcome]));
