@@ -18,11 +18,11 @@ export function MapView({ airport, home, route }: Props) {
 	const palette = usePalette();
 	const dark = useScheme() === "dark";
 	const offline = useOffline();
-	const Canvas = useMap((map) => map.Canvas);
+	const map = useMap();
 	useEffect(() => {
 		if (!offline) void prepareMap();
 	}, [offline]);
-	if (!Canvas || offline) return null;
+	if (!map.Canvas || offline) return null;
 
 	const stops = route ?? (home ? [home, airport] : [airport]);
 	return (
@@ -31,7 +31,7 @@ export function MapView({ airport, home, route }: Props) {
 			aria-label={say(stops.length > 1 ? "map.route" : "map.airport", { airport: airport.name })}
 			style={[styles.frame, { borderColor: palette.border, backgroundColor: palette.card }]}
 		>
-			<Canvas stops={stops} dark={dark} ink={palette.accent} halo={palette.page} />
+			<map.Canvas stops={stops} dark={dark} ink={palette.accent} halo={palette.page} />
 		</View>
 	);
 }

@@ -6,6 +6,8 @@ import { boundsOf, MAP_PADDING, type MapCanvas, type MapScene, pointsOf, routeLi
 
 /** Expo puts an imported style sheet in the first page, even from a lazy file, so this one comes with the tiles. */
 const STYLE_SHEET = `https://api.mapbox.com/mapbox-gl-js/v${mapboxgl.version}/mapbox-gl.css`;
+/** An option that the library has and its typings lack. */
+const NO_METRICS = { performanceMetricsCollection: false };
 
 function draw(map: mapboxgl.Map, scene: MapScene): void {
 	for (const id of ["route", "stops"]) if (map.getLayer(id)) map.removeLayer(id).removeSource(id);
@@ -45,7 +47,7 @@ function GlMap(scene: MapScene) {
 			bounds: bounds(),
 			fitBoundsOptions: { padding: MAP_PADDING },
 			interactive: false,
-			performanceMetricsCollection: false,
+			...NO_METRICS,
 		});
 		map.on("style.load", () => {
 			ready.current = map;

@@ -43,6 +43,11 @@ export function ModeCards({ modes, chosen, onChoose, leaveClock }: Props) {
 				{modes.map((estimate) => {
 					const { mode, available, travelMin, typicalMin } = estimate;
 					const selected = mode === chosen;
+					const name = (
+						<Txt kind="label" style={styles.name}>
+							{say(`planner.mode.${mode}`)}
+						</Txt>
+					);
 					return (
 						<Touch
 							key={mode}
@@ -58,14 +63,15 @@ export function ModeCards({ modes, chosen, onChoose, leaveClock }: Props) {
 								},
 							]}
 						>
-							<Row wrap spread gap="hair">
-								<Icon name={ICONS[mode]} color={selected ? "accent" : "hint"} />
+							<Row wrap spread gap="hair" style={styles.top}>
+								<Row style={styles.title}>
+									<Icon name={ICONS[mode]} color={selected ? "accent" : "hint"} />
+									{stacked && name}
+								</Row>
 								{estimate === best && <Tag text={say("planner.best")} tone="good" />}
 							</Row>
-							<Txt kind="label" style={styles.name}>
-								{say(`planner.mode.${mode}`)}
-							</Txt>
-							<Column>
+							{!stacked && name}
+							<View style={stacked && styles.figures}>
 								<Txt kind="strong" mono struck={!available} color={available ? "text" : "hint"}>
 									{leaveClock(travelMin)}
 								</Txt>
@@ -75,7 +81,7 @@ export function ModeCards({ modes, chosen, onChoose, leaveClock }: Props) {
 								<Txt kind="note" color="hint">
 									{say("planner.typical", { minutes: typicalMin })}
 								</Txt>
-							</Column>
+							</View>
 						</Touch>
 					);
 				})}
@@ -98,5 +104,8 @@ const styles = StyleSheet.create({
 	beside: { flexDirection: "row" },
 	card: { gap: space.xs, padding: space.sm, borderRadius: corner.card, borderWidth: 2 },
 	share: { flex: 1, minWidth: 0 },
-	name: { flexGrow: 1 },
+	top: { minHeight: space.xl },
+	title: { flexShrink: 1 },
+	name: { flexGrow: 1, flexShrink: 1 },
+	figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.md },
 });

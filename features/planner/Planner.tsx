@@ -1,7 +1,7 @@
 import { isCalledOff } from "@flight-planner/core/flights/status";
 import { formatClock } from "@flight-planner/core/time/display";
 import { completeTrip } from "@flight-planner/core/trips/complete";
-import { arriveBy, leaveTimes } from "@flight-planner/core/trips/leaving";
+import { arriveBy, effectiveDep, leaveTimes } from "@flight-planner/core/trips/leaving";
 import { RANGES } from "@flight-planner/core/trips/ranges";
 import type { Trip } from "@flight-planner/core/trips/types";
 import { router } from "expo-router";
@@ -85,6 +85,9 @@ export function Planner({ trip }: { trip: Trip }) {
 			{form.home && (
 				<Card tone="accent">
 					{preview ? <LeaveSummary trip={preview} /> : <Txt kind="strong">{say(missing)}</Txt>}
+					<Txt>
+						{say("planner.forFlight", { time: clock(effectiveDep(trip)), from: airport.id, to: trip.arrAirport.city })}
+					</Txt>
 					{plan && plan.leaveBy !== saved?.leaveBy && (
 						<Txt kind="note" color="hint">
 							{saved ? say("planner.savedAs", { time: clock(saved.leaveBy) }) : say("planner.notSaved")}

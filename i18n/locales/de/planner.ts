@@ -29,7 +29,6 @@ export const planner: typeof english = {
 	"planner.devicePosition": "Gespeicherter Standort",
 	"planner.distance": "{km} km von {airport}.",
 	"planner.exact": "Von deinem Gerät.",
-	"planner.centre": "Ab der Ortsmitte gemessen, nicht ab deiner Straße.",
 	"planner.cityOnly": "Nur die Stadt ist bekannt, daher kommt Zeit dazu.",
 	"planner.how": "Wie kommst du hin?",
 	"planner.mode.taxi": "Auto, Taxi",
@@ -37,7 +36,6 @@ export const planner: typeof english = {
 	"planner.mode.express_train": "Expresszug",
 	"planner.best": "Tipp",
 	"planner.allow": "Plane {minutes} Min.",
-	"planner.typical": "Meist {minutes}",
 	"planner.minutes": "{minutes} Min.",
 	"planner.notRunning": "Fährt nicht",
 	"planner.reason.not_running": "Dieser Zug fährt um diese Zeit nicht.",
@@ -82,4 +80,7 @@ export const planner: typeof english = {
 	"planner.needMinutes": "Gib unten deine eigene Fahrzeit ein, um die Abfahrtszeit zu sehen.",
 	"planner.noEstimates": "Neue Schätzungen brauchen den Server. Die Minuten kannst du trotzdem ändern und speichern.",
 	"planner.calledOff": "Dieser Flug findet nicht statt. Frag die Airline, bevor du losfährst.",
+	"planner.forFlight": "Für deinen Flug um {time} von {from} nach {to}",
+	"planner.typical": "Meist {minutes} Min.",
+	"planner.centre": "Ab der Ortsmitte gerechnet, nicht ab deiner Straße.",
 };

@@ -26,7 +26,6 @@ export const planner = {
 	"planner.devicePosition": "Saved location",
 	"planner.distance": "{km} km from {airport}.",
 	"planner.exact": "From your device.",
-	"planner.centre": "Measured from its centre, not your street.",
 	"planner.cityOnly": "Only the city is known, so time is added.",
 	"planner.how": "How will you get there?",
 	"planner.mode.taxi": "Car or taxi",
@@ -34,7 +33,6 @@ export const planner = {
 	"planner.mode.express_train": "Express train",
 	"planner.best": "Best",
 	"planner.allow": "Allow {minutes} min",
-	"planner.typical": "Usually {minutes}",
 	"planner.minutes": "{minutes} min",
 	"planner.notRunning": "Not running",
 	"planner.reason.not_running": "This train does not run at that hour.",
@@ -79,4 +77,7 @@ export const planner = {
 	"planner.needMinutes": "Type your own travel time below to see when to leave.",
 	"planner.noEstimates": "New estimates need the server. You can still change the minutes and save.",
 	"planner.calledOff": "This flight is not going ahead. Ask the airline before you set off.",
+	"planner.forFlight": "For your {time} flight from {from} to {to}",
+	"planner.typical": "Usually {minutes} min",
+	"planner.centre": "Counted from the area's centre, not your street.",
 };

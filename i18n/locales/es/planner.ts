@@ -29,7 +29,6 @@ export const planner: typeof english = {
 	"planner.devicePosition": "Ubicación guardada",
 	"planner.distance": "A {km} km de {airport}.",
 	"planner.exact": "Según tu dispositivo.",
-	"planner.centre": "Medido desde su centro, no desde tu calle.",
 	"planner.cityOnly": "Solo se conoce la ciudad, así que se añade tiempo.",
 	"planner.how": "¿Cómo vas a ir?",
 	"planner.mode.taxi": "Coche o taxi",
@@ -37,7 +36,6 @@ export const planner: typeof english = {
 	"planner.mode.express_train": "Tren exprés",
 	"planner.best": "Mejor",
 	"planner.allow": "Prevé {minutes} min",
-	"planner.typical": "Suelen ser {minutes}",
 	"planner.minutes": "{minutes} min",
 	"planner.notRunning": "No circula",
 	"planner.reason.not_running": "Este tren no circula a esa hora.",
@@ -82,4 +80,7 @@ export const planner: typeof english = {
 	"planner.needMinutes": "Escribe abajo tu propio tiempo de viaje para ver cuándo salir.",
 	"planner.noEstimates": "Las nuevas estimaciones necesitan el servidor. Aun así puedes cambiar los minutos y guardar.",
 	"planner.calledOff": "Este vuelo no saldrá. Consulta a la aerolínea antes de ponerte en camino.",
+	"planner.forFlight": "Para tu vuelo de las {time} de {from} a {to}",
+	"planner.typical": "Típico: {minutes} min",
+	"planner.centre": "Desde el centro de la zona, no desde tu calle.",
 };
