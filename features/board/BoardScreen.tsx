@@ -1,5 +1,5 @@
 import type { Directory } from "@flight-planner/core/reference/types";
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { AirportPicker } from "@/components/AirportPicker";
@@ -24,7 +24,8 @@ const SUGGESTED = 6;
 export function BoardScreen() {
 	const { say } = useWords();
 	const directory = useDirectory();
-	const view = useBoardLink();
+	// The controls answer a tap or a key at once. The list follows, and gives way if another key comes first.
+	const view = useDeferredValue(useBoardLink());
 	const [picking, setPicking] = useState(false);
 	const pickAirport = useCallback(() => setPicking(true), []);
 	const airport = view && directory?.airport(view.airport);

@@ -71,7 +71,6 @@ export function CharterFinder({
 	const { rows, options } = findCharters(all, search, zone, directory);
 	const voice = { ...boardVoice, feedUp: data !== null && isFeedUp(data.feed) };
 	const clue = (name: Clue) => ({
-		role: "checkbox" as const,
 		sideways: shape.form !== "stacked",
 		options: options[name],
 		chosen: [search[name]],

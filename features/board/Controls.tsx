@@ -11,7 +11,7 @@ import { Txt } from "@/components/Txt";
 import { corner, space, TOUCH_SIZE } from "@/constants/scales";
 import { usePalette } from "@/hooks/usePalette";
 import { useWords } from "@/hooks/useWords";
-import { changeBoard, changeFilter } from "@/store/board";
+import { changeBoard, changeFilter, useBoardView } from "@/store/board";
 
 import type { Shape } from "./useShape";
 
@@ -24,7 +24,9 @@ type Props = {
 	onFilters: () => void;
 };
 
-export function Controls({ view: { direction, date, filter }, counts, shape: { form }, onDate, onFilters }: Props) {
+export function Controls({ view, counts, shape: { form }, onDate, onFilters }: Props) {
+	// The list may still be drawing the view before this one.
+	const { direction, date, filter } = useBoardView((state) => state.view) ?? view;
 	const { say } = useWords();
 	const directions = <DirectionSwitch direction={direction} />;
 	const search = (

@@ -3,12 +3,13 @@ import type { BoardRow } from "@flight-planner/core/board/rows";
 import { type BoardFilter, FILTER_STATUSES } from "@flight-planner/core/board/view";
 import type { Status } from "@flight-planner/core/flights/types";
 import type { Directory } from "@flight-planner/core/reference/types";
+import { useMemo } from "react";
 
 import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { Txt } from "@/components/Txt";
 import { useWords } from "@/hooks/useWords";
-import { changeFilter } from "@/store/board";
+import { changeFilter, useBoardView } from "@/store/board";
 
 import { TallyPills } from "./TallyPills";
 import { airlineOf } from "./wording";
@@ -17,19 +18,31 @@ type Props = { rows: BoardRow[]; filter: BoardFilter; matches: number; directory
 
 const stageOf = ({ value }: Tally) => FILTER_STATUSES.indexOf(value as Status);
 
+const toggle = (facet: Facet) => (value: string) => {
+	const chosen: string[] = useBoardView.getState().view?.filter[facet] ?? [];
+	changeFilter({ [facet]: chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value] });
+};
+const toggles = { statuses: toggle("statuses"), terminals: toggle("terminals"), airlines: toggle("airlines") };
+
 /** Choices apply at once, so the button only closes the sheet. */
 export function FilterSheet({ rows, filter, matches, directory, onClose }: Props) {
 	const { say } = useWords();
+	// A pill shows its choice at once, and the counts follow with the list.
+	const latest = useBoardView(({ view }) => view?.filter) ?? filter;
+	const options = useMemo(
+		() => ({
+			statuses: facetCounts(rows, filter, "statuses", directory).sort((a, b) => stageOf(a) - stageOf(b)),
+			terminals: facetCounts(rows, filter, "terminals", directory).sort((a, b) => a.value.localeCompare(b.value)),
+			airlines: facetCounts(rows, filter, "airlines", directory),
+		}),
+		[rows, filter, directory],
+	);
 	const facet = (name: Facet) => {
-		const chosen: string[] = filter[name];
+		const chosen: string[] = latest[name];
 		return {
-			role: "checkbox" as const,
-			options: facetCounts(rows, filter, name, directory),
+			options: options[name],
 			chosen,
-			onToggle: (value: string) =>
-				changeFilter({
-					[name]: chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value],
-				}),
+			onToggle: toggles[name],
 		};
 	};
 	const [statuses, terminals, airlines] = [facet("statuses"), facet("terminals"), facet("airlines")];
@@ -50,15 +63,9 @@ export function FilterSheet({ rows, filter, matches, directory, onClose }: Props
 			}
 		>
 			{airlines.options.length === 0 && <Txt color="hint">{say("board.nothingToFilter")}</Txt>}
-			<TallyPills
-				{...statuses}
-				options={[...statuses.options].sort((a, b) => stageOf(a) - stageOf(b))}
-				title={say("board.status")}
-				nameOf={(status) => say(`status.${status as Status}`)}
-			/>
+			<TallyPills {...statuses} title={say("board.status")} nameOf={(status) => say(`status.${status as Status}`)} />
 			<TallyPills
 				{...terminals}
-				options={[...terminals.options].sort((a, b) => a.value.localeCompare(b.value))}
 				title={say("board.terminal")}
 				nameOf={(terminal) => say("board.terminalIs", { terminal })}
 			/>

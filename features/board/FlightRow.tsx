@@ -1,9 +1,8 @@
 import type { BoardRow } from "@flight-planner/core/board/rows";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Touch } from "@/components/Touch";
-import { washOf } from "@/constants/palette";
 import { corner, space, TOUCH_SIZE } from "@/constants/scales";
 import { usePalette } from "@/hooks/usePalette";
 import { useJustChanged } from "@/store/board-highlights";
@@ -11,6 +10,7 @@ import { useTripView } from "@/store/trips";
 
 import { CardCells } from "./CardCells";
 import { inksOf } from "./ink";
+import { Box } from "./Plain";
 import { TableCells } from "./TableCells";
 import type { Shape } from "./useShape";
 import { type BoardVoice, wordRow } from "./wording";
@@ -34,15 +34,9 @@ export const FlightRow = memo(function FlightRow({ row, voice, shape, onOpen }: 
 			testID="flight"
 			aria-label={[words.sentence, ...marks].join(", ")}
 			onPress={() => onOpen(row)}
-			style={[
-				styles.card,
-				{
-					backgroundColor: changed ? washOf(palette, "accent") : row.gone ? palette.page : palette.card,
-					borderColor: changed || tracked ? palette.accent : palette.border,
-				},
-			]}
+			style={[styles.card, changed ? ink.changed : row.gone ? ink.gone : ink.coming, tracked && ink.tracked]}
 		>
-			<View style={[styles.stripe, { backgroundColor: palette[tone === "hint" ? "border" : tone] }]} />
+			<Box style={ink.stripe[tone]} />
 			<Cells words={words} ink={ink} shape={shape} tracked={tracked} use24h={voice.timeStyle.use24h} />
 		</Touch>
 	);
@@ -61,5 +55,4 @@ const styles = StyleSheet.create({
 		borderWidth: 1,
 		overflow: "hidden",
 	},
-	stripe: { position: "absolute", left: 0, top: 0, bottom: 0, width: space.xs },
 });

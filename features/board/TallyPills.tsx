@@ -1,5 +1,5 @@
 import type { Tally } from "@flight-planner/core/board/filter";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Pill } from "@/components/Pill";
@@ -9,7 +9,6 @@ import { useWords } from "@/hooks/useWords";
 
 type Props = {
 	title: string;
-	role: "checkbox" | "radio";
 	options: Tally[];
 	chosen: (string | null)[];
 	nameOf: (value: string) => string;
@@ -21,7 +20,7 @@ type Props = {
 const SHOWN_AT_FIRST = 16;
 
 /** Values to choose from, each with the number of flights that it would bring. */
-export function TallyPills({ title, role, options, chosen, nameOf, onToggle, sideways }: Props) {
+export function TallyPills({ title, options, chosen, nameOf, onToggle, sideways }: Props) {
 	const { say } = useWords();
 	const [all, setAll] = useState(false);
 	if (options.length === 0) return null;
@@ -29,12 +28,12 @@ export function TallyPills({ title, role, options, chosen, nameOf, onToggle, sid
 	const pills = (
 		<>
 			{shown.map(({ value, count }) => (
-				<Pill
+				<TallyPill
 					key={value}
-					role={role}
+					value={value}
 					label={`${nameOf(value)} · ${count}`}
 					selected={chosen.includes(value)}
-					onPress={() => onToggle(value)}
+					onToggle={onToggle}
 				/>
 			))}
 			{shown.length < options.length && (
@@ -66,6 +65,12 @@ export function TallyPills({ title, role, options, chosen, nameOf, onToggle, sid
 		</View>
 	);
 }
+
+type PillProps = Pick<Props, "onToggle"> & { value: string; label: string; selected: boolean };
+
+const TallyPill = memo(function TallyPill({ value, onToggle, ...pill }: PillProps) {
+	return <Pill role="checkbox" {...pill} onPress={() => onToggle(value)} />;
+});
 
 const styles = StyleSheet.create({
 	lines: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, type TextStyle } from "react-native";
 
 import { type Palette, palettes, type Tone } from "@/constants/palette";
-import { corner, MONO_FONT, typeScale } from "@/constants/scales";
+import { corner, MONO_FONT, space, typeScale } from "@/constants/scales";
 
 import type { Shape } from "./useShape";
 import type { RowWords } from "./wording";
@@ -11,26 +11,28 @@ const mono: TextStyle = {
 	fontWeight: "normal",
 };
 
-/**
- * A filter redraws some two hundred pieces of text at once. `Txt` would have each of them subscribe to the theme and
- * merge its styles, so rows use plain `Text` with these, made once for each theme.
- */
+const TONES: Tone[] = ["hint", "accent", "good", "late", "bad"];
+const STRIPE = { position: "absolute", left: 0, top: 0, bottom: 0, width: space.xs } as const;
+
+/** The styles of a flight's row, made once for each theme. */
 function makeInks(palette: Palette) {
-	const toned = (base: TextStyle) =>
-		StyleSheet.create(
-			Object.fromEntries(
-				(["hint", "accent", "good", "late", "bad"] as const).map((tone) => [tone, { ...base, color: palette[tone] }]),
-			) as Record<Tone, TextStyle>,
-		);
+	const byTone = <Style extends TextStyle>(make: (tone: Tone) => Style) =>
+		Object.fromEntries(TONES.map((tone) => [tone, make(tone)])) as Record<Tone, Style>;
+	const toned = (base: TextStyle) => byTone((tone) => ({ ...base, color: palette[tone] }));
 	const small = { ...typeScale.note, ...mono };
 	return {
 		...StyleSheet.create({
+			coming: { backgroundColor: palette.card, borderColor: palette.border },
+			gone: { backgroundColor: palette.page, borderColor: palette.border },
+			changed: { backgroundColor: palette.accentWash, borderColor: palette.accent },
+			tracked: { borderColor: palette.accent },
 			time: { ...typeScale.strong, ...mono, color: palette.text },
 			oldTime: { ...small, color: palette.hint, textDecorationLine: "line-through" },
-			city: { ...typeScale.strong, color: palette.text },
+			city: { ...typeScale.strong, flexShrink: 1, color: palette.text },
 			code: { ...small, color: palette.hint },
+			stand: { ...small, flexShrink: 0, maxWidth: "100%", color: palette.hint },
 			figure: { ...small, color: palette.text },
-			note: { ...typeScale.note, fontWeight: "400", color: palette.hint },
+			note: { ...typeScale.note, flexShrink: 1, fontWeight: "400", color: palette.hint },
 			gate: { ...typeScale.label, ...mono, color: palette.text },
 			newGate: { ...typeScale.label, ...mono, color: palette.late },
 			badge: {
@@ -40,8 +42,9 @@ function makeInks(palette: Palette) {
 				borderRadius: corner.tag / 2,
 			},
 		}),
+		stripe: byTone((tone) => ({ ...STRIPE, backgroundColor: palette[tone === "hint" ? "border" : tone] })),
 		newTime: toned({ ...typeScale.strong, ...mono }),
-		status: toned(typeScale.tag),
+		status: toned({ ...typeScale.tag, flexShrink: 1 }),
 		wideStatus: toned(typeScale.label),
 	};
 }
@@ -52,6 +55,3 @@ export type Inks = ReturnType<typeof makeInks>;
 export const inksOf = (palette: Palette): Inks => inks.get(palette) as Inks;
 
 export type CellProps = { words: RowWords; ink: Inks; shape: Shape; tracked: boolean; use24h: boolean };
-
-/** Room for "05:40" or "12:40 PM" in the board's font. */
-export const timeWidth = (use24h: boolean, { textScale }: Shape): number => (use24h ? 50 : 78) * textScale;
