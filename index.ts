@@ -1,1 +1,6 @@
 import "expo-router/entry";
+
+import { runOnPush } from "@/services/push-task";
+import { answerPush } from "@/store/notifications";
+
+runOnPush(answerPush);

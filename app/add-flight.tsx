@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { AddFlightScreen as default } from "@/features/trips/AddFlightScreen";

@@ -1,6 +1,6 @@
 import type { ManualFlight } from "@flight-planner/core/api/trips";
 import { DELAY_THRESHOLD_MIN, departureDelayMin } from "@flight-planner/core/flights/status";
-import type { TimedFlight } from "@flight-planner/core/flights/types";
+import type { Flight, TimedFlight } from "@flight-planner/core/flights/types";
 import type { Directory } from "@flight-planner/core/reference/types";
 import type { TripFacts } from "@flight-planner/core/trips/types";
 import { NO_OFFSETS } from "@flight-planner/core/trips/windows";
@@ -24,7 +24,7 @@ export type TrackOptions = {
 export const tripAdded$ = new Subject<void>();
 
 /** A flight with its airports and airline, as a trip holds them. */
-export function describeFlight(flight: TimedFlight, directory: Directory) {
+export function describeFlight<Known extends Flight>(flight: Known, directory: Directory) {
 	const depAirport = directory.airport(flight.depAirportId);
 	const arrAirport = directory.airport(flight.arrAirportId);
 	if (!depAirport || !arrAirport) throw new Error(`Unknown airport on ${flight.depAirportId}-${flight.arrAirportId}`);

@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { AlertsScreen as default } from "@/features/alerts/AlertsScreen";

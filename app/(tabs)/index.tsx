@@ -1,10 +1,10 @@
-import { NotFound } from "@/components/NotFound";
 import { WelcomeGate } from "@/features/account/WelcomeGate";
+import { MyTrips } from "@/features/trips/MyTrips";
 
 export default function Home() {
 	return (
 		<WelcomeGate>
-			<NotFound />
+			<MyTrips />
 		</WelcomeGate>
 	);
 }

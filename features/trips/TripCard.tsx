@@ -1,4 +1,3 @@
-import { formatZoned } from "@flight-planner/core/time/display";
 import type { Instant } from "@flight-planner/core/time/units";
 import { tripEnd } from "@flight-planner/core/trips/milestones";
 import { nextStep } from "@flight-planner/core/trips/next-step";
@@ -18,7 +17,7 @@ import { useWords } from "@/hooks/useWords";
 import { describeStatus } from "@/i18n/flight-status";
 
 import { FlightSummary } from "./FlightSummary";
-import { describeRest, describeStep, stepTone } from "./wording";
+import { describeRest, describeStep, formatMoment, stepTone } from "./wording";
 
 function Progress({ trip, now }: { trip: Trip; now: Instant }) {
 	const { say } = useWords();
@@ -50,6 +49,7 @@ export function TripCard({ trip, featured }: { trip: Trip; featured?: boolean })
 	const tone = step ? stepTone(step, now) : "hint";
 	const stripe = trip.statusUnavailable ? "late" : describeStatus(say, trip.flight).tone;
 	const zone = (step?.kind === "arrival" ? trip.arrAirport : trip.depAirport).timeZone;
+	const time = step ? formatMoment(step.at, zone, timeStyle) : "";
 	return (
 		<Card
 			tone={featured ? "accent" : undefined}
@@ -67,9 +67,7 @@ export function TripCard({ trip, featured }: { trip: Trip; featured?: boolean })
 						</Txt>
 						{featured && step && (
 							<Txt kind="note" color="hint">
-								{say(step.kind === "airport" ? "next.byIfHome" : "next.at", {
-									time: formatZoned(step.at, zone, timeStyle, trip.flight.date),
-								})}
+								{step.kind === "airport" ? say("next.byIfHome", { time }) : time}
 							</Txt>
 						)}
 					</Column>

@@ -1,1 +1,1 @@
-export { NotFound as default } from "@/components/NotFound";
+export { TripScreen as default } from "@/features/trips/TripScreen";

@@ -1,1 +1,27 @@
-export const alerts = {};
+export const alerts = {
+	"reminder.flight": "{flight} to {city}",
+	"reminder.channel": "Check-in and leave-home reminders",
+	"reminder.alertsChannel": "Flight changes",
+	"reminder.onlineOpen": "Online check-in is open: {flight}",
+	"reminder.onlineOpenBody": "Open from {at} until {deadline}.",
+	"reminder.onlineClose": "Online check-in closes soon: {flight}",
+	"reminder.onlineCloseBody": "Check in by {deadline}.",
+	"reminder.deskClose": "Airport check-in closes soon: {flight}",
+	"reminder.deskCloseBody": "Check-in and bag drop at {airport} close at {deadline}.",
+	"reminder.leave": "Leave now: {flight}",
+	"reminder.leaveBody": "Leave at {at} to be at {airport} by {deadline}.",
+	"reminder.leaveForDeskBody": "Leave by {at}. Check-in at {airport} still closes at {deskCloses}.",
+	"alerts.empty": "No alerts yet",
+	"alerts.emptyHint": "Delays, gate changes and cancellations of your flights appear here.",
+	"alerts.signedOut": "Sign in to get alerts",
+	"alerts.new": "New",
+	"alerts.off": "Alerts are off",
+	"alerts.offHint": "Nothing will ring. Changes still appear in the Alerts list.",
+	"alerts.offHintWeb": "Reminders show only inside this page. Changes still appear in the Alerts list.",
+	"alerts.turnOn": "Turn on",
+	"alerts.openSettings": "Open settings",
+	"alerts.exact": "Let reminders ring on the minute",
+	"alerts.exactHint": "Android may delay them unless you allow this app under “Alarms & reminders”.",
+	"alerts.webOnly":
+		"In a browser, reminders ring only while this page is open, and alerts arrive only while it is on screen.",
+};

@@ -1,0 +1,1 @@
+export { OffsetsScreen as default } from "@/features/trips/OffsetsScreen";

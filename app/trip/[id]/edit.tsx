@@ -1,0 +1,1 @@
+export { EditFlightScreen as default } from "@/features/trips/EditFlightScreen";

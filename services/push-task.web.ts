@@ -1,0 +1,1 @@
+export const runOnPush = (): void => undefined;
