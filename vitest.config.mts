@@ -8,7 +8,7 @@ export default defineConfig({
 			{
 				test: {
 					name: "core",
-					include: ["core/**/*.test.ts"],
+					include: ["{core,scripts}/**/*.test.ts"],
 					exclude: ["**/*.real.test.ts", "**/node_modules/**"],
 					...slow,
 				},
@@ -22,7 +22,7 @@ export default defineConfig({
 				},
 			},
 			// These read the folder that REAL_DATA_DIR names.
-			{ test: { name: "real", include: ["{core,server}/**/*.real.test.ts"], ...slow, testTimeout: 900_000 } },
+			{ test: { name: "real", include: ["{core,server,scripts}/**/*.real.test.ts"], ...slow, testTimeout: 900_000 } },
 			// These start processes and a PostgreSQL of their own.
 			{
 				test: {

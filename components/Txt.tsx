@@ -1,7 +1,7 @@
-import { Platform, StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
 import type { Palette } from "@/constants/palette";
-import { MONO_FONT, typeScale } from "@/constants/scales";
+import { monoType, typeScale } from "@/constants/scales";
 import { usePalette } from "@/hooks/usePalette";
 
 export type TxtProps = TextProps & {
@@ -34,8 +34,7 @@ export function Txt({ kind = "body", color = "text", mono, center, struck, style
 const kinds = StyleSheet.create(typeScale);
 
 const styles = StyleSheet.create({
-	// The font has one weight. Asking Android for another would swap in the system's font.
-	mono: { fontFamily: Platform.OS === "web" ? `${MONO_FONT}, monospace` : MONO_FONT, fontWeight: "normal" },
+	mono: monoType,
 	center: { textAlign: "center" },
 	struck: { textDecorationLine: "line-through" },
 });

@@ -25,3 +25,9 @@ export const typeScale = {
 	tag: { ...sized(12, 16), fontWeight: "600" },
 	eyebrow: { ...sized(12, 16), fontWeight: "700", letterSpacing: 0.8, textTransform: "uppercase" },
 } satisfies Record<string, TextStyle>;
+
+/** The font has one weight. Asking Android for another would swap in the system's font. */
+export const monoType: TextStyle = {
+	fontFamily: Platform.OS === "web" ? `${MONO_FONT}, monospace` : MONO_FONT,
+	fontWeight: "normal",
+};

@@ -58,12 +58,23 @@ const DIGITS: Intl.DateTimeFormatOptions = {
 	hour12: false,
 };
 const MAX_REMEMBERED_DAYS = 4000;
-const zones = new Map<string, { formatter: Intl.DateTimeFormat; atMidnight: Map<number, number> }>();
+type KnownZone = { formatter: Intl.DateTimeFormat; atMidnight: Map<number, number> };
+const zones = new Map<string, KnownZone>();
 
 function measureOffset(formatter: Intl.DateTimeFormat, ms: number): number {
 	const wholeMinute = Math.floor(ms / MINUTE) * MINUTE;
 	const [month = 1, day, year = 0, hour = 0, minute] = formatter.format(wholeMinute).match(/\d+/g)?.map(Number) ?? [];
 	return (Date.UTC(year, month - 1, day, hour % 24, minute) - wholeMinute) / MINUTE;
+}
+
+function offsetAtMidnight({ formatter, atMidnight }: KnownZone, day: number): number {
+	let offset = atMidnight.get(day);
+	if (offset === undefined) {
+		if (atMidnight.size > MAX_REMEMBERED_DAYS) atMidnight.clear();
+		offset = measureOffset(formatter, day * DAY);
+		atMidnight.set(day, offset);
+	}
+	return offset;
 }
 
 /** Minutes that the zone's clocks are ahead of UTC at a moment. */
@@ -73,20 +84,10 @@ export function offsetMinutes(ms: number, zone: string): number {
 		known = { formatter: zoneFormatter("en-US", zone, DIGITS), atMidnight: new Map() };
 		zones.set(zone, known);
 	}
-	const { formatter, atMidnight } = known;
-	const midnight = (day: number): number => {
-		let offset = atMidnight.get(day);
-		if (offset === undefined) {
-			if (atMidnight.size > MAX_REMEMBERED_DAYS) atMidnight.clear();
-			offset = measureOffset(formatter, day * DAY);
-			atMidnight.set(day, offset);
-		}
-		return offset;
-	};
 	// A UTC day that starts and ends on one offset holds no clock change.
 	const day = Math.floor(ms / DAY);
-	const offset = midnight(day);
-	return offset === midnight(day + 1) ? offset : measureOffset(formatter, ms);
+	const offset = offsetAtMidnight(known, day);
+	return offset === offsetAtMidnight(known, day + 1) ? offset : measureOffset(known.formatter, ms);
 }
 
 /** The moment whose UTC fields read what the zone's clocks show. */

@@ -13,6 +13,8 @@ export type LeaveChoice = {
 	homeLon: number;
 	homeLabel: string | null;
 	homeTimeZone: string | null;
+	/** How far the door may be from a home known only by its city. */
+	homeRadiusKm?: number;
 	mode: TravelMode;
 	/** The cautious estimate, or the traveller's own minutes. */
 	travelMin: number;

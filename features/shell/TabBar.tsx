@@ -1,10 +1,9 @@
-import { router } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { IconButton } from "@/components/Button";
 import { Icon, type IconName } from "@/components/Icon";
+import { SettingsButton } from "@/components/SettingsButton";
 import { space } from "@/constants/scales";
 import { usePalette } from "@/hooks/usePalette";
 import { useWords } from "@/hooks/useWords";
@@ -29,9 +28,7 @@ export function TabBar() {
 				headerTitleAlign: "left",
 				headerTitleStyle: styles.title,
 				headerRightContainerStyle: styles.actions,
-				headerRight: () => (
-					<IconButton icon="settings-outline" label={say("common.settings")} onPress={() => router.push("/settings")} />
-				),
+				headerRight: () => <SettingsButton />,
 				tabBarStyle: { height: BAR_HEIGHT + bottom },
 				tabBarLabelStyle: styles.label,
 				tabBarInactiveTintColor: palette.hint,

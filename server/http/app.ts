@@ -29,7 +29,7 @@ function contentPolicy(withMap: boolean) {
 		"worker-src": ["'self'", ...map("blob:")],
 		"img-src": ["'self'", "data:", "blob:"],
 		"font-src": ["'self'"],
-		"style-src": ["'self'", "'unsafe-inline'"],
+		"style-src": ["'self'", "'unsafe-inline'", ...map("https://api.mapbox.com")],
 		// Would break a demo that a phone opens over plain HTTP.
 		"upgrade-insecure-requests": null,
 	};

@@ -5,6 +5,8 @@ import { createInterface } from "node:readline";
 
 import { driverOf, OPERATOR_TOKEN } from "./client";
 
+export const BUILT_COMMAND = [process.execPath, "dist/server/main.mjs"];
+
 /** `flight-planner serve` as a process of its own. `env` must name DATABASE_URL or DATA_DIR. */
 export async function spawnServer(
 	env,

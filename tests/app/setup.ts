@@ -12,6 +12,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("expo-notifications", () => require("./notifications").notifications);
+jest.mock("expo-task-manager", () => require("./notifications").taskManager);
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo-secure-store", () => {
 	const items = new Map();
