@@ -1,0 +1,27 @@
+import { SECOND } from "@flight-planner/core/time/units";
+
+import { Refusal } from "../http/refusal";
+
+export const MB = 1024 * 1024;
+
+/** Stated in docs/formats.md. */
+export const LIMITS = {
+	fileBytes: 256 * MB,
+	/** A JSON or XML document, or a CSV file with a mapping, is held in memory whole. */
+	documentBytes: 32 * MB,
+	unpackedWorkbookBytes: 300 * MB,
+	flights: 2_000_000,
+	seriesDays: 731,
+	rowBytes: 64 * 1024,
+	textLength: 100,
+	listLength: 50,
+	nesting: 64,
+	mappingLength: 8000,
+	mappingMs: 5 * SECOND,
+	mappingMsPerMb: 5 * SECOND,
+};
+
+export const tooLarge = (message: string): Refusal => new Refusal(413, "too_large", message);
+
+export const overBytes = (what: string, limit: number): Refusal =>
+	tooLarge(`${what} is larger than the limit of ${limit / MB} MB.`);
