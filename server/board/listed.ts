@@ -9,7 +9,8 @@ import { flightOf } from "../flights/rows";
 import { type FlightRow, flights } from "../flights/tables";
 import { type BoardRequest, numberPattern } from "./request";
 
-const columns = Object.entries(getTableColumns(flights));
+const { listed, editorId, aliases, reports, mergedInto, ...shown } = getTableColumns(flights);
+const columns = Object.entries(shown);
 const instantFields = columns.filter(([, column]) => column.getSQLType().startsWith("timestamp")).map(([name]) => name);
 const namedColumns = columns.map(([name, column]) => sql`${column} as ${sql.identifier(name)}`);
 const SELECT_LIST = sql.raw(new PgDialect(NAMING).sqlToQuery(sql.join(namedColumns, sql`, `)).sql);

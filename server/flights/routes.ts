@@ -1,26 +1,14 @@
 import { idParams } from "@flight-planner/core/api/fields";
 import { type FlightSearch, flightSearch, type FoundFlights } from "@flight-planner/core/api/flights";
-import { type FlightNumber, type NumberProblem, parseFlightNumber } from "@flight-planner/core/flights/numbers";
 import type { Flight } from "@flight-planner/core/flights/types";
-import { directory } from "@flight-planner/core/reference/bundled";
 
 import type { Context } from "../context";
 import { notFound, Refusal } from "../http/refusal";
 import type { Subject } from "../http/subject";
 import { requireAirport } from "../reference/lookup";
-import { findFlights, getFlight, storedFlight } from "./feed";
-import { flightOf } from "./rows";
-
-const NUMBER_PROBLEMS: Record<NumberProblem, string> = {
-	airline_missing: "The airline code is missing. Put it before the digits, as in LH 400.",
-	bad_flight_number: "A flight number is an airline code and up to four digits, as in LH 400.",
-};
-
-export function requireNumber(text: string): FlightNumber {
-	const parsed = parseFlightNumber(text, directory);
-	if (typeof parsed === "string") throw new Refusal(400, parsed, NUMBER_PROBLEMS[parsed]);
-	return parsed;
-}
+import { findFlights, getFlight, readFlight } from "./feed";
+import { requireNumber } from "./search";
+import { startFlightStore } from "./upkeep";
 
 function search(ctx: Context, { q, from, to, date }: FlightSearch): Promise<Flight[]> {
 	if (q && !from && !to) {
@@ -32,6 +20,8 @@ function search(ctx: Context, { q, from, to, date }: FlightSearch): Promise<Flig
 }
 
 export const flightRoutes: Subject = (api, ctx) => {
+	startFlightStore(ctx);
+
 	api.get(
 		"/flights/search",
 		{
@@ -45,9 +35,9 @@ export const flightRoutes: Subject = (api, ctx) => {
 		"/flights/:id",
 		{ config: { access: "public" }, schema: { summary: "Read one flight of the feed", params: idParams } },
 		async ({ params }): Promise<Flight> => {
-			const flight = await storedFlight(ctx, params.id);
+			const flight = await readFlight(ctx, params.id);
 			if (!flight) throw notFound("Flight");
-			return flightOf(flight);
+			return flight;
 		},
 	);
 };
