@@ -64,7 +64,8 @@ export const rebuildReminders = oneAtATime(async () => {
 /** Tells the server which leave reminders this phone holds, so that it need not send "Leave now" itself. */
 export const confirmReminders = oneAtATime(async () => {
 	const token = token$.value;
-	const report = JSON.stringify([token, held]);
+	// After any news the server waits to hear again, even where a reminder has come back to its old time.
+	const report = JSON.stringify([token, held, useTripView.getState().trips.map(({ events }) => events[0]?.id)]);
 	// A page may be closed at any moment, and the server cannot match reminders to edits that it has not seen.
 	if (!token || !notifier.durable || report === confirmed || useLedger.getState().queue.length > 0) return;
 	confirmed = await api.post("/reminders/confirm", { reminders: held }).then(

@@ -1,4 +1,5 @@
-import { isCalledOff, latestArr, latestDep } from "../flights/status";
+import { DELAY_THRESHOLD_MIN, departureDelayMin, isCalledOff, latestArr, latestDep } from "../flights/status";
+import type { Flight } from "../flights/types";
 import { addMinutes, type Instant } from "../time/units";
 import { effectiveDep } from "./leaving";
 import type { Trip } from "./types";
@@ -20,6 +21,15 @@ export type Milestones = {
 	arrival: Instant | null;
 };
 
+/** The flight leaves late, and its arrival is still the timetable's. */
+export const arrivalNotUpdated = (flight: Flight): boolean =>
+	!flight.estArr && !flight.actArr && departureDelayMin(flight) >= DELAY_THRESHOLD_MIN;
+
+const expectedArr = (flight: Flight): Instant | null =>
+	flight.schedArr && arrivalNotUpdated(flight)
+		? addMinutes(flight.schedArr, departureDelayMin(flight))
+		: latestArr(flight);
+
 /** The times from security on. What the feed does not give is estimated from the departure. */
 export function milestonesOf(trip: Pick<Trip, "flight" | "delayConfirmed" | "isInternational">): Milestones {
 	const { flight } = trip;
@@ -34,7 +44,7 @@ export function milestonesOf(trip: Pick<Trip, "flight" | "delayConfirmed" | "isI
 		boarding,
 		gateCloses,
 		departure,
-		arrival: latestArr(flight),
+		arrival: expectedArr(flight),
 	};
 }
 
@@ -42,7 +52,7 @@ export function milestonesOf(trip: Pick<Trip, "flight" | "delayConfirmed" | "isI
 export function tripEnd({ flight }: Pick<Trip, "flight">): Instant {
 	if (isCalledOff(flight)) return addMinutes(flight.schedDep, LINGER_MIN.calledOff);
 	const departure = latestDep(flight) ?? flight.schedDep;
-	const arrival = latestArr(flight);
+	const arrival = expectedArr(flight);
 	const last = arrival && arrival > departure ? arrival : departure;
 	if (flight.phase === "landed") return addMinutes(last, LINGER_MIN.landed);
 	return addMinutes(last, flight.live || !arrival ? FOLLOWED_MIN : LINGER_MIN.landed);

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { EmptyState, Loading } from "@/components/EmptyState";
+import { Row } from "@/components/Flex";
 import { Txt } from "@/components/Txt";
 import { space } from "@/constants/scales";
 import { PermissionBanner } from "@/features/alerts/PermissionBanner";
@@ -34,10 +35,25 @@ export function MyTrips() {
 		id: trip.id,
 		trip,
 		featured: trip === next,
-		heading: trip === past[0] ? say("trips.past") : trip === upcoming[0] ? say("trips.upcoming") : null,
+		heading: trip === past[0] ? say("trips.past") : null,
 	}));
 
-	const add = <Button icon="add" label={say("trips.add")} onPress={() => router.push("/add-flight")} />;
+	const add = (
+		<Button
+			kind={upcoming.length > 0 ? "secondary" : "primary"}
+			icon="add"
+			label={say("trips.add")}
+			onPress={() => router.push("/add-flight")}
+		/>
+	);
+	const top = (
+		<Row wrap spread>
+			<Txt kind="heading" role="heading" aria-level={2}>
+				{say("trips.upcoming")}
+			</Txt>
+			{add}
+		</Row>
+	);
 	const empty = (
 		<EmptyState
 			icon="airplane-outline"
@@ -68,7 +84,7 @@ export function MyTrips() {
 				<>
 					<StatusBanners />
 					{signedIn && <PermissionBanner />}
-					{upcoming.length > 0 ? add : loading ? <Loading /> : empty}
+					{upcoming.length > 0 ? top : loading ? <Loading /> : empty}
 				</>
 			}
 			footer={

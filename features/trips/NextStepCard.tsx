@@ -19,6 +19,9 @@ export function NextStepCard({ trip }: { trip: Trip }) {
 	const tone = step ? stepTone(step, now) : off ? "bad" : "hint";
 	const zone = (step?.kind === "arrival" ? trip.arrAirport : trip.depAirport).timeZone;
 	const time = step && formatMoment(step.at, zone, timeStyle);
+	const { onlineOpen, onlineClose } = trip.timers;
+	const canCheckIn =
+		step?.kind === "leave" && !trip.checkedIn && onlineOpen && onlineClose && onlineOpen <= now && now < onlineClose;
 	return (
 		<Card tone={tone}>
 			<Txt kind="eyebrow" color={tone}>
@@ -28,6 +31,12 @@ export function NextStepCard({ trip }: { trip: Trip }) {
 				{step ? describeStep(say, step, now) : describeRest(say, trip, now)}
 			</Txt>
 			{time && <Txt>{step.kind === "airport" ? say("next.byIfHome", { time }) : time}</Txt>}
+			{step?.kind === "leave" && trip.leavePlan?.deskFirst && <Txt kind="note">{say("trip.forDesk")}</Txt>}
+			{canCheckIn && (
+				<Txt kind="label" color={tone}>
+					{describeStep(say, { kind: "onlineClose", at: onlineClose, estimated: false }, now)}
+				</Txt>
+			)}
 		</Card>
 	);
 }

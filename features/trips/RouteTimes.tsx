@@ -1,8 +1,9 @@
 import { isCalledOff, latestArr, latestDep } from "@flight-planner/core/flights/status";
 import type { Flight } from "@flight-planner/core/flights/types";
 import type { Airport } from "@flight-planner/core/reference/types";
-import { formatClock, formatZoned } from "@flight-planner/core/time/display";
+import { formatClock, formatDayShift, zoneLabel } from "@flight-planner/core/time/display";
 import { type Instant, minutesBetween } from "@flight-planner/core/time/units";
+import { arrivalNotUpdated } from "@flight-planner/core/trips/milestones";
 import { StyleSheet, View } from "react-native";
 
 import { Column, Row } from "@/components/Flex";
@@ -23,6 +24,10 @@ function End({ airport, flight, scheduled, latest, large, right }: EndProps & { 
 	const off = isCalledOff(flight);
 	const shown = off ? scheduled : latest;
 	const moved = scheduled && shown && Math.abs(minutesBetween(scheduled, shown)) >= 1;
+	const zone = airport.timeZone;
+	const shift = shown && formatDayShift(flight.date, shown, zone);
+	// A late flight without a new arrival time must not look as if it will land on time.
+	const stale = !off && shown && shown === flight.schedArr && arrivalNotUpdated(flight);
 	const align = right && styles.right;
 	return (
 		<Column style={styles.end}>
@@ -33,11 +38,18 @@ function End({ airport, flight, scheduled, latest, large, right }: EndProps & { 
 				{airport.city}
 			</Txt>
 			<Txt kind="strong" mono struck={off} color={off || !shown ? "hint" : "text"} style={[align, styles.time]}>
-				{shown ? formatZoned(shown, airport.timeZone, timeStyle, flight.date) : "--:--"}
+				{shown ? formatClock(shown, zone, timeStyle) : "--:--"}
+				{shown && <Txt kind="tag" color="hint">{` ${zoneLabel(shown, zone)}`}</Txt>}
+				{shift ? <Txt kind="label" color="accent">{` ${shift}`}</Txt> : null}
 			</Txt>
+			{stale && (
+				<Txt kind="note" color="hint" style={align}>
+					{say("trip.asScheduled")}
+				</Txt>
+			)}
 			{moved && (
 				<Txt kind="note" color="hint" style={align}>
-					{say("trip.scheduledFor", { time: formatClock(scheduled, airport.timeZone, timeStyle) })}
+					{say("trip.scheduledFor", { time: formatClock(scheduled, zone, timeStyle) })}
 				</Txt>
 			)}
 		</Column>

@@ -28,7 +28,7 @@ export const trips: typeof english = {
 	"rest.flying": "In der Luft",
 	"rest.dueOut": "Abflug steht an. Noch keine neue Zeit",
 	"origin.both": "Zeiten: {origin}",
-	"origin.each": "Öffnung: {opens}. Schluss: {closes}",
+	"origin.each": "Öffnung: {opens}\nSchluss: {closes}",
 	"origin.trip": "von dir festgelegt",
 	"origin.airline": "laut Airline",
 	"origin.settings": "dein Standard",
@@ -161,4 +161,6 @@ export const trips: typeof english = {
 	"refusal.too_many_trips": "Du hast zu viele Reisen. Lösche zuerst eine alte.",
 	"refusal.not_editable": "Nur wer diesen Flug eingetragen hat, kann ihn ändern",
 	"refusal.sample_flight": "Ein echter Flug lässt sich nicht mit einem Beispiel verknüpfen",
+	"trip.asScheduled": "laut Flugplan",
+	"trip.forDesk": "So schaffst du den Schalter, der bei Verspätung nicht wartet.",
 };

@@ -26,7 +26,7 @@ export const trips = {
 	"rest.flying": "In the air",
 	"rest.dueOut": "Due to depart. No newer time yet",
 	"origin.both": "Times: {origin}",
-	"origin.each": "Opening: {opens}. Closing: {closes}",
+	"origin.each": "Opening: {opens}\nClosing: {closes}",
 	"origin.trip": "set by you",
 	"origin.airline": "from the airline",
 	"origin.settings": "your default",
@@ -159,4 +159,6 @@ export const trips = {
 	"refusal.too_many_trips": "You have too many trips. Delete an old one first.",
 	"refusal.not_editable": "Only the traveller who entered this flight can change it",
 	"refusal.sample_flight": "A real flight cannot be linked to a sample",
+	"trip.asScheduled": "as scheduled",
+	"trip.forDesk": "That is in time for the desk, which does not wait for a delay.",
 };

@@ -28,7 +28,7 @@ export const trips: typeof english = {
 	"rest.flying": "En vuelo",
 	"rest.dueOut": "Salida pendiente. Aún no hay nueva hora",
 	"origin.both": "Horarios: {origin}",
-	"origin.each": "Apertura: {opens}. Cierre: {closes}",
+	"origin.each": "Apertura: {opens}\nCierre: {closes}",
 	"origin.trip": "fijado por ti",
 	"origin.airline": "según la aerolínea",
 	"origin.settings": "tu valor habitual",
@@ -161,4 +161,6 @@ export const trips: typeof english = {
 	"refusal.too_many_trips": "Tienes demasiados viajes. Elimina antes uno antiguo.",
 	"refusal.not_editable": "Solo quien introdujo este vuelo puede cambiarlo",
 	"refusal.sample_flight": "Un vuelo real no se puede vincular a una muestra",
+	"trip.asScheduled": "según horario",
+	"trip.forDesk": "Así llegas al mostrador, que no espera si hay retraso.",
 };
