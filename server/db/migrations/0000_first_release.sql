@@ -33,6 +33,16 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "feed_polls" (
+	"source" text PRIMARY KEY NOT NULL,
+	"settings" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"claim" uuid,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"etag" text,
+	"last_modified" text
+);
+--> statement-breakpoint
 CREATE TABLE "coverage" (
 	"source" text NOT NULL,
 	"airport_id" text NOT NULL,
