@@ -6,6 +6,7 @@ import { parse as parseWhole } from "csv-parse/sync";
 
 import { startOf } from "./files";
 import { LIMITS } from "./limits";
+import { readMapped } from "./mapped";
 import { brokenFile, type Format } from "./reader";
 import type { Row } from "./table/cells";
 import { countHeadings } from "./table/columns";
@@ -22,7 +23,7 @@ const LENIENT: Options = {
 };
 
 /** The delimiter that splits one of the first rows into the most headings, by the count that `score` gives. */
-function delimiterOf(start: Buffer, score: (cells: string[]) => number): string {
+function delimiterOf(start: Buffer, score: (cells: string[], at: number) => number): string {
 	const scores = DELIMITERS.map((delimiter) => {
 		const rows = parseWhole(start, {
 			...LENIENT,
@@ -57,10 +58,29 @@ async function* csvRows(path: string, delimiter: string): AsyncGenerator<Row[]> 
 	yield rows;
 }
 
+/** A feed's rows all have the same number of cells, so a shorter last one was cut off. */
+async function* unlessCutShort(chunks: AsyncIterable<Row[]>): AsyncGenerator<Row[]> {
+	let lastTwo: Row[] = [];
+	for await (const rows of chunks) {
+		lastTwo = [...lastTwo, ...rows.slice(-2)].slice(-2);
+		yield rows;
+	}
+	const [before, last] = lastTwo;
+	if (before && last?.cells.some(Boolean) && last.cells.length < before.cells.length)
+		throw brokenFile(`The CSV is cut short at line ${last.line}.`);
+}
+
 export const csv: Format = {
 	recognises: () => true,
 	async *read(path, options) {
-		const delimiter = delimiterOf(await startOf(path), countHeadings);
-		yield* readTable(() => underHeader(csvRows(path, delimiter)), options);
+		const start = await startOf(path);
+		if (options.mapping) {
+			const delimiter = delimiterOf(start, (cells, at) => (at === 0 ? cells.length : 0));
+			const settings = { ...LENIENT, delimiter, columns: true, relax_column_count: false, skip_empty_lines: true };
+			return yield* readMapped(path, { kind: "csv", csv: settings }, options);
+		}
+		const delimiter = delimiterOf(start, countHeadings);
+		const rows = () => (options.polled ? unlessCutShort(csvRows(path, delimiter)) : csvRows(path, delimiter));
+		yield* readTable(() => underHeader(rows()), options);
 	},
 };

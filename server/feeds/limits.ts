@@ -9,16 +9,18 @@ export const LIMITS = {
 	fileBytes: 256 * MB,
 	/** A JSON or XML document, or a CSV file with a mapping, is held in memory whole. */
 	documentBytes: 32 * MB,
-	unpackedWorkbookBytes: 300 * MB,
+	unpackedWorkbookBytes: 150 * MB,
 	flights: 2_000_000,
 	seriesDays: 731,
 	rowBytes: 64 * 1024,
 	textLength: 100,
 	listLength: 50,
 	nesting: 64,
-	mappingLength: 8000,
-	mappingMs: 5 * SECOND,
-	mappingMsPerMb: 5 * SECOND,
+	mappingLength: 4000,
+	/** CPU time and memory for a workbook or a mapping. */
+	isolatedMs: 3 * SECOND,
+	isolatedMsPerMb: 10 * SECOND,
+	isolatedHeapMb: 700,
 };
 
 export const tooLarge = (message: string): Refusal => new Refusal(413, "too_large", message);

@@ -12,6 +12,9 @@ export type ReadOptions = {
 	charter?: boolean;
 	/** A JSONata expression from the file's content to rows of the flight table. */
 	mapping?: string;
+	/** The file is a feed's reply, which may have been cut short or sent empty. */
+	polled?: boolean;
+	signal?: AbortSignal;
 };
 
 /** Turns a file into batches of flights and skipped rows. Throws a Refusal when the file as a whole is unusable. */

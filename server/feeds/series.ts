@@ -9,8 +9,6 @@ export type Day = number;
 /** 1 is Monday and 7 is Sunday. */
 export const weekdayOfDay = (day: Day): number => ((day + 3) % 7) + 1;
 
-export const dateOfDay = (day: Day): string => new Date(day * DAY).toISOString().slice(0, 10);
-
 /** Undefined for a date that the calendar lacks or that no timetable would hold. */
 export function dayOf(year: number, month: number, dayOfMonth: number): Day | undefined {
 	const date = new Date(Date.UTC(year, month - 1, dayOfMonth));

@@ -57,9 +57,9 @@ export class Cells {
 		return time && time.offset === undefined && this.layout.utc.has(column) ? { ...time, offset: 0 } : time;
 	}
 
-	/** Exports often write a date as its midnight. */
+	/** Exports often write a date with a time. With a UTC offset it could be another day's, unless it is midnight. */
 	private dateWithTime(text: string): Day {
-		const [, date] = /^(.+?)[T ]+(?:0?0:00(?::00(?:\.0+)?)?Z?|12:00(?::00)?\sAM)$/i.exec(text) ?? [];
+		const [, date] = /^(.+?)[T ]+(?:00:00[:.0]*Z|\d\d?:\d\d[:.\d]*(?:\s[AP]M)?)$/i.exec(text) ?? [];
 		return parseDate(date ?? "", this.order) ?? skip(`${quote(text)} is not a date. Write YYYY-MM-DD.`);
 	}
 }

@@ -1,5 +1,6 @@
 import type { FlightNumber } from "@flight-planner/core/flights/numbers";
 import type { FlightRecord, ReadResult } from "@flight-planner/core/flights/record";
+import { dateOfDay } from "@flight-planner/core/flights/timing";
 import type { Status } from "@flight-planner/core/flights/types";
 import type { Airport } from "@flight-planner/core/reference/types";
 import { DAY, toInstant } from "@flight-planner/core/time/units";
@@ -7,7 +8,7 @@ import { wallClockMs } from "@flight-planner/core/time/zones";
 
 import { airportOf, checkDuration, flightNumberOf, named } from "../codes";
 import { attempt, skip } from "../reader";
-import { dateOfDay, type Day, daysOfSeries, weekdayOfDay } from "../series";
+import { type Day, daysOfSeries, weekdayOfDay } from "../series";
 import { type Cells, remembering } from "./cells";
 import { EVERY_DAY, parseWeekdays } from "./dates";
 import { addDetails, isClear, statusOf } from "./details";

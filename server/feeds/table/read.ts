@@ -1,7 +1,7 @@
 import type { ReadResult } from "@flight-planner/core/flights/record";
 
 import { inBatches } from "../batches";
-import { brokenFile, type ReadOptions } from "../reader";
+import { brokenFile, quote, type ReadOptions } from "../reader";
 import { Cells, type Row } from "./cells";
 import { isHeader, type Layout, layoutOf } from "./columns";
 import { datedCells, findDateOrder, needsDateOrder } from "./date-order";
@@ -10,7 +10,7 @@ import { flightsOf } from "./flights";
 export const MAX_ROWS_ABOVE_HEADER = 50;
 
 /** Some rows of a table, with the layout of their columns. */
-export type Part = { layout: Layout; rows: Row[] };
+export type Part = { layout: Layout; rows: Row[]; sheet?: string };
 
 export const noHeader = () =>
 	brokenFile(
@@ -44,20 +44,24 @@ export async function* underHeader(chunks: AsyncIterable<Row[]> | Iterable<Row[]
 
 /** Reads a flight table. `open` is called a second time if the order of day and month has to be found. */
 export function readTable(open: () => AsyncIterable<Part>, options: ReadOptions): AsyncIterable<ReadResult[]> {
-	function* flightsIn(rows: Row[], cells: Cells): Generator<ReadResult> {
-		for (cells.row of rows) yield* flightsOf(cells, options.charter ?? false);
+	function* flightsIn({ rows, sheet }: Part, cells: Cells): Generator<ReadResult> {
+		for (cells.row of rows) {
+			for (const result of flightsOf(cells, options.charter ?? false))
+				yield sheet && "reason" in result ? { ...result, reason: `Sheet ${quote(sheet)}: ${result.reason}` } : result;
+		}
 	}
 	async function* parts(): AsyncGenerator<Iterable<ReadResult>> {
 		let order = options.dateOrder;
 		let cells: Cells | undefined;
-		for await (const { layout, rows } of open()) {
+		for await (const part of open()) {
+			const { layout, rows } = part;
 			const places = datedCells(layout);
 			if (!order && rows.some((row) => needsDateOrder(row, places))) {
 				order = await findDateOrder(open());
 				cells = undefined;
 			}
 			if (cells?.layout !== layout) cells = new Cells(layout, order);
-			yield flightsIn(rows, cells);
+			yield flightsIn(part, cells);
 		}
 	}
 	return inBatches(parts());
