@@ -17,7 +17,7 @@ Notifications.setNotificationHandler({
 	},
 });
 
-/** Push straight from Apple or Google. `getExpoPushTokenAsync` is never called, so Expo's service is never contacted. */
+/** Push straight from Apple or Google, with the device's own token and no relay in between. */
 export const pushChannel: PushChannel = {
 	async register() {
 		// Expo Go has no push on Android, and on iOS its token is not this app's.

@@ -44,7 +44,7 @@ function End({ airport, flight, scheduled, latest, large, right }: EndProps & { 
 			</Txt>
 			{stale && (
 				<Txt kind="note" color="hint" style={align}>
-					{say("trip.asScheduled")}
+					{say("trip.notUpdated")}
 				</Txt>
 			)}
 			{moved && (

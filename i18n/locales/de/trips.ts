@@ -161,6 +161,6 @@ export const trips: typeof english = {
 	"refusal.too_many_trips": "Du hast zu viele Reisen. Lösche zuerst eine alte.",
 	"refusal.not_editable": "Nur wer diesen Flug eingetragen hat, kann ihn ändern",
 	"refusal.sample_flight": "Ein echter Flug lässt sich nicht mit einem Beispiel verknüpfen",
-	"trip.asScheduled": "laut Flugplan",
 	"trip.forDesk": "So schaffst du den Schalter, der bei Verspätung nicht wartet.",
+	"trip.notUpdated": "noch nicht aktualisiert",
 };

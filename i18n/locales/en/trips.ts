@@ -159,6 +159,6 @@ export const trips = {
 	"refusal.too_many_trips": "You have too many trips. Delete an old one first.",
 	"refusal.not_editable": "Only the traveller who entered this flight can change it",
 	"refusal.sample_flight": "A real flight cannot be linked to a sample",
-	"trip.asScheduled": "as scheduled",
 	"trip.forDesk": "That is in time for the desk, which does not wait for a delay.",
+	"trip.notUpdated": "not yet updated",
 };

@@ -161,6 +161,6 @@ export const trips: typeof english = {
 	"refusal.too_many_trips": "Tienes demasiados viajes. Elimina antes uno antiguo.",
 	"refusal.not_editable": "Solo quien introdujo este vuelo puede cambiarlo",
 	"refusal.sample_flight": "Un vuelo real no se puede vincular a una muestra",
-	"trip.asScheduled": "según horario",
 	"trip.forDesk": "Así llegas al mostrador, que no espera si hay retraso.",
+	"trip.notUpdated": "aún sin actualizar",
 };
