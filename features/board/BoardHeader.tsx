@@ -1,11 +1,12 @@
 import type { Airport } from "@flight-planner/core/reference/types";
-import { router, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useLayoutEffect } from "react";
 import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/Button";
 import { Row } from "@/components/Flex";
 import { Icon } from "@/components/Icon";
+import { SettingsButton } from "@/components/SettingsButton";
 import { Touch } from "@/components/Touch";
 import { Txt } from "@/components/Txt";
 import type { Tone } from "@/constants/palette";
@@ -74,11 +75,6 @@ function AirportTitle({ airport, standing, tone, onPick }: Props) {
 			)}
 		</Touch>
 	);
-}
-
-function SettingsButton() {
-	const { say } = useWords();
-	return <IconButton icon="settings-outline" label={say("common.settings")} onPress={() => router.push("/settings")} />;
 }
 
 function Actions() {

@@ -23,7 +23,7 @@ export function LineHeading({ heading, voice, stuck }: Props) {
 				{heading.kind === "now" ? (
 					<NowLine late={heading.late} voice={voice} />
 				) : (
-					<TimeLine {...heading} voice={voice} />
+					<TimeLine kind={heading.kind} ms={heading.ms} voice={voice} />
 				)}
 			</View>
 		</View>

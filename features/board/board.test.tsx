@@ -64,9 +64,9 @@ test("a search reaches flights far below the screen, and its link is shared as a
 test("a pull that fails keeps the flights and stops calling them on time", async () => {
 	openApp(BOARD);
 	await screen.findAllByText("On time");
-	await server.setFaults({ fail: 503 });
+	await server.setFaults({ fail: "drop" });
 	fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
-	await screen.findByText("Told to fail");
+	await screen.findByText(/^Offline — last updated/);
 	await flight("BA 1000");
 	expect(screen.queryByText("On time")).toBeNull();
 });

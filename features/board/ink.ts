@@ -1,15 +1,10 @@
-import { Platform, StyleSheet, type TextStyle } from "react-native";
+import { StyleSheet, type TextStyle } from "react-native";
 
 import { type Palette, palettes, type Tone } from "@/constants/palette";
-import { corner, MONO_FONT, space, typeScale } from "@/constants/scales";
+import { corner, monoType, space, typeScale } from "@/constants/scales";
 
 import type { Shape } from "./useShape";
 import type { RowWords } from "./wording";
-
-const mono: TextStyle = {
-	fontFamily: Platform.OS === "web" ? `${MONO_FONT}, monospace` : MONO_FONT,
-	fontWeight: "normal",
-};
 
 const TONES: Tone[] = ["hint", "accent", "good", "late", "bad"];
 const STRIPE = { position: "absolute", left: 0, top: 0, bottom: 0, width: space.xs } as const;
@@ -19,22 +14,22 @@ function makeInks(palette: Palette) {
 	const byTone = <Style extends TextStyle>(make: (tone: Tone) => Style) =>
 		Object.fromEntries(TONES.map((tone) => [tone, make(tone)])) as Record<Tone, Style>;
 	const toned = (base: TextStyle) => byTone((tone) => ({ ...base, color: palette[tone] }));
-	const small = { ...typeScale.note, ...mono };
+	const small = { ...typeScale.note, ...monoType };
 	return {
 		...StyleSheet.create({
 			coming: { backgroundColor: palette.card, borderColor: palette.border },
 			gone: { backgroundColor: palette.page, borderColor: palette.border },
 			changed: { backgroundColor: palette.accentWash, borderColor: palette.accent },
 			tracked: { borderColor: palette.accent },
-			time: { ...typeScale.strong, ...mono, color: palette.text },
+			time: { ...typeScale.strong, ...monoType, color: palette.text },
 			oldTime: { ...small, color: palette.hint, textDecorationLine: "line-through" },
 			city: { ...typeScale.strong, flexShrink: 1, color: palette.text },
 			code: { ...small, color: palette.hint },
 			stand: { ...small, flexShrink: 0, maxWidth: "100%", color: palette.hint },
 			figure: { ...small, color: palette.text },
 			note: { ...typeScale.note, flexShrink: 1, fontWeight: "400", color: palette.hint },
-			gate: { ...typeScale.label, ...mono, color: palette.text },
-			newGate: { ...typeScale.label, ...mono, color: palette.late },
+			gate: { ...typeScale.label, ...monoType, color: palette.text },
+			newGate: { ...typeScale.label, ...monoType, color: palette.late },
 			badge: {
 				...typeScale.tag,
 				color: palette.accent,
@@ -43,7 +38,7 @@ function makeInks(palette: Palette) {
 			},
 		}),
 		stripe: byTone((tone) => ({ ...STRIPE, backgroundColor: palette[tone === "hint" ? "border" : tone] })),
-		newTime: toned({ ...typeScale.strong, ...mono }),
+		newTime: toned({ ...typeScale.strong, ...monoType }),
 		status: toned({ ...typeScale.tag, flexShrink: 1 }),
 		wideStatus: toned(typeScale.label),
 	};

@@ -76,8 +76,10 @@ test("a bad link and a refusal are explained", async ({ page, server }) => {
 	await expect(page.getByRole("alert")).toContainText("left out: date, q");
 	await button(page, "Close").click();
 
-	await server.setFaults({ fail: 400 });
+	await page.route("**/api/airports/*/board*", (route) =>
+		route.continue({ url: route.request().url().replace("to=2027", "to=2028") }),
+	);
 	await radio(page, "Arrivals").click();
 	await expect(title(page, "The board could not be loaded")).toBeVisible();
-	await expect(page.getByText("Told to fail")).toBeVisible();
+	await expect(page.getByText(/48 hours/)).toBeVisible();
 });
