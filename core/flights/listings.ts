@@ -1,5 +1,5 @@
 /* Turns a file's rows into one listing for each flight that it names. */
-import { groupBy } from "./group-by";
+import { type Group, groupBy } from "./group-by";
 import { compactNumber, displayNumber } from "./numbers";
 import type { FlightRecord, SkippedRow } from "./record";
 import { layOver, sameValue } from "./report";
@@ -18,12 +18,18 @@ export type Listing = Row & {
 const scheduledAt = ({ schedDep, schedArr, arrAirportId }: FlightRecord): string =>
 	schedDep ?? `${schedArr} ${arrAirportId}`;
 
-const flightNamedBy = ({ record }: Row): string =>
-	`${compactNumber(record)} ${record.depAirportId} ${
-		record.sourceKey && (record.reportedAt || !(record.schedDep ?? record.schedArr))
-			? record.sourceKey
-			: scheduledAt(record)
-	}`;
+const numberAndOrigin = (record: FlightRecord): string => `${compactNumber(record)} ${record.depAirportId}`;
+const keyOf = ({ record }: Row): string => `${numberAndOrigin(record)} ${record.sourceKey}`;
+
+/** Successive messages belong together by their key, as their times may change. Other rows go by their time. */
+function groupByFlight(rows: Row[]): Map<string, Group<Row>> {
+	const keyed = rows.filter(({ record }) => record.sourceKey && (record.reportedAt || !isTimed(record)));
+	const threads = [...groupBy(keyed, keyOf).values()].filter((group) => group.length > 1 || !isTimed(group[0].record));
+	const byKey = new Set(threads.flat());
+	return groupBy(rows, (row) =>
+		byKey.has(row) ? keyOf(row) : `${numberAndOrigin(row.record)} ${scheduledAt(row.record)}`,
+	);
+}
 
 const disagree = (a: FlightRecord, b: FlightRecord): boolean =>
 	(Object.keys(a) as (keyof FlightRecord)[]).some(
@@ -35,12 +41,15 @@ const disagree = (a: FlightRecord, b: FlightRecord): boolean =>
  * traveller who is wrongly told to stay at home misses the flight.
  */
 function combine(rows: Row[], skip: (row: SkippedRow) => void): Row {
-	const stamped = rows.some(({ record }) => record.reportedAt);
-	const operating = stamped ? undefined : rows.findLast(({ record }) => record.phase && record.phase !== "cancelled");
+	const key = rows[0]?.record.sourceKey;
+	const successive = key && rows.every(({ record }) => record.reportedAt && record.sourceKey === key);
+	const operating = successive
+		? undefined
+		: rows.findLast(({ record }) => record.phase && record.phase !== "cancelled");
 	const kept = (rows.at(-1)?.record.phase === "cancelled" && operating ? operating : rows.at(-1)) as Row;
 	const record = { ...kept.record };
 	for (const other of rows) {
-		if (stamped || !disagree(other.record, kept.record)) layOver(record, other.record);
+		if (successive || !disagree(other.record, kept.record)) layOver(record, other.record);
 		else {
 			const reason = `${displayNumber(record)} is listed at the same time in row ${kept.row} with other values, which were used`;
 			skip({ row: other.row, reason });
@@ -52,7 +61,7 @@ function combine(rows: Row[], skip: (row: SkippedRow) => void): Row {
 /** A key that one file gives to several flights names none of them. */
 function dropSharedKeys(listings: Listing[]): Listing[] {
 	const keyed = listings.filter(({ record }) => record.sourceKey && isTimed(record) && !record.reportedAt);
-	const keyOf = ({ record }: Row) => `${compactNumber(record)} ${record.depAirportId} ${record.sourceKey}`;
+
 	for (const sharing of groupBy(keyed, keyOf).values())
 		if (sharing.length > 1) for (const { record } of sharing) record.sourceKey = undefined;
 	return listings;
@@ -65,7 +74,7 @@ export function listingsOf(rows: Row[], places: Places, skip: (row: SkippedRow) 
 		messages,
 		day: isTimed(record) ? dayOf(record, places) : NaN,
 	});
-	const listings = Array.from(groupBy(rows, flightNamedBy).values(), (group): Listing => {
+	const listings = Array.from(groupByFlight(rows).values(), (group): Listing => {
 		const [{ row, record }] = group;
 		if (group.length === 1) return listing(row, record, [record]);
 		const steps = [...groupBy(group, (each) => each.record.reportedAt ?? "")]

@@ -123,6 +123,7 @@ describe("repeated rows", () => {
 	test.each([
 		[[cancelled, onTime], 1],
 		[[onTime, cancelled], 2],
+		[[onTime, cancelled].map((row) => ({ ...row, sourceKey: row.phase, reportedAt: at("07:00") })), 2],
 	])("an operating row holds over a cancelled one, which is reported", (rows, row) => {
 		expect(store().take("a", rows)).toMatchObject({ flights: [{ phase: "scheduled" }], skipped: [{ row }] });
 	});
