@@ -19,7 +19,8 @@ const concerns = (edit: Edit, tripId: string) => edit.kind !== "settings" && edi
 
 function accepted(ledger: Ledger, edit: QueuedEdit, reply: unknown): Partial<Ledger> {
 	const queue = ledger.queue.filter(({ key }) => key !== edit.key);
-	if (edit.kind === "settings" || edit.kind === "deleteTrip") return { ...applyEdit(ledger, edit), queue };
+	if (edit.kind === "settings" || edit.kind === "deleteTrip" || edit.kind === "planLeave")
+		return { ...applyEdit(ledger, edit), queue };
 	const trip = reply as Trip;
 	return {
 		trips: [...ledger.trips.filter(({ id }) => id !== trip.id), trip],
