@@ -4,6 +4,7 @@ import * as Location from "expo-location";
 import { api, ApiError } from "@/services/api";
 import { signOut } from "@/store/account";
 import { useHomes } from "@/store/homes";
+import { useLedger } from "@/store/ledger";
 import { sync } from "@/store/sync";
 import { openApp, signInApp, withStandIn } from "@/tests/app/harness";
 
@@ -52,6 +53,11 @@ test("check 9: with location denied, a typed address gives the leave time", asyn
 	);
 	const plan = await savedPlan();
 	expect(Date.parse("2027-07-14T12:00Z") - Date.parse(plan.leaveAt)).toBe((90 + plan.travelMin + 15) * 60_000);
+
+	// The reply to a saved plan is no trip, and must not be taken for one.
+	await act(sync);
+	expect(useLedger.getState()).toMatchObject({ queue: [], trips: [{ leavePlan: plan }] });
+	expect(useLedger.getState().renamed).toEqual({});
 });
 
 test("the device's position is rounded, remembered, and forgotten on sign-out", async () => {
