@@ -64,6 +64,7 @@ describe("what is worth an alert", () => {
 		["changes while cancelled", [cancelled, { ...cancelled, gate: "1" }, { gate: "1" }], "cancelled,,reinstated gate"],
 		["a withdrawn flight", [{ withdrawn: true }, { withdrawn: true, ...cancelled }], "withdrawn,cancelled"],
 		["changes after take-off", [{ phase: "departed" }, { phase: "departed", gate: "1", ...late(50) }], "departed,"],
+		["a gate change found at take-off", [{ gate: "D22" }, { gate: "D20", phase: "departed" }], "gate,gate departed"],
 		["a diversion", [{ phase: "diverted" }, { phase: "diverted", divertedTo: "DLM" }], "diverted,diverted"],
 	])("%s", (_case, states, expected) => expect(said(states).join()).toBe(expected));
 

@@ -45,7 +45,15 @@ export function flightNews(flight: TimedFlight, before: Told): { news: News[]; t
 
 	const news = stateNews(flight, state, before);
 	const told = { ...before, state, divertedTo: flight.divertedTo ?? before.divertedTo };
-	if (hasLeft(flight)) return { news, told };
+	if (hasLeft(flight)) {
+		// A gate change found in the poll that first says "departed" was made before it, and is still told.
+		const justLeft = news.some(({ about }) => about === "departed");
+		if (justLeft && flight.gate && before.gate && flight.gate !== before.gate) {
+			news.push({ about: "gate", from: before.gate, to: flight.gate });
+			told.gate = flight.gate;
+		}
+		return { news, told };
+	}
 
 	news.push(...ticketNews(flight, before));
 	told.route = routeOf(flight);

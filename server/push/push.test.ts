@@ -25,6 +25,15 @@ const sentTo = ({ pushToken }) => gateway.accepted.filter(({ tokens }) => tokens
 const queueEmpties = () => eventually(async () => expect(await jobsOf(server.ctx).findJobs(QUEUE)).toEqual([]));
 const tried = () => eventually(() => expect(gateway.requests).not.toEqual([]));
 
+async function failOnePush(behaviour) {
+	const flight = await listFlight(server);
+	const user = await track(server, flight);
+	gateway.behaviour = behaviour;
+	await flight.report({ gate: "1" });
+	await tried();
+	return { flight, user };
+}
+
 test("pushes take each platform's form, and a cancellation sends a silent one whatever the toggles", async () => {
 	const flight = await listFlight(server);
 	const [ios, android, muted] = [
@@ -98,11 +107,7 @@ test("pushes wait out an outage and a restart, except for a deleted trip or an e
 });
 
 test("a hanging gateway holds up no import, and the pushes then follow in order", async () => {
-	const flight = await listFlight(server);
-	const user = await track(server, flight);
-	gateway.behaviour = "hang";
-	await flight.report({ gate: "1" });
-	await tried();
+	const { flight, user } = await failOnePush("hang");
 	await flight.report({ gate: "2" });
 	expect(await user.alerts()).toHaveLength(2);
 	gateway.behaviour = "up";
@@ -111,11 +116,7 @@ test("a hanging gateway holds up no import, and the pushes then follow in order"
 }, 40_000);
 
 test("a push that a killed process had taken is sent by another", async () => {
-	const flight = await listFlight(server);
-	const user = await track(server, flight);
-	gateway.behaviour = "down";
-	await flight.report({ gate: "1" });
-	await tried();
+	const { user } = await failOnePush("down");
 	await eventually(async () => {
 		expect(await jobsOf(server.ctx).fetch(QUEUE, { ignoreStartAfter: true })).toHaveLength(1);
 	});
@@ -125,10 +126,7 @@ test("a push that a killed process had taken is sent by another", async () => {
 }, 40_000);
 
 test("a push that has waited six hours is dropped, and its alert stays", async () => {
-	const flight = await listFlight(server);
-	const user = await track(server, flight);
-	gateway.behaviour = "down";
-	await flight.report({ gate: "1" });
+	const { user } = await failOnePush("down");
 	await eventually(async () => {
 		await server.ctx.db.execute(sql`update pgboss.job set created_on = now() - interval '6 hours'`);
 		expect(await jobsOf(server.ctx).findJobs(QUEUE)).toEqual([]);
