@@ -1,4 +1,4 @@
-import { applyDelta, changedIds, type Delta } from "@flight-planner/core/board/changes";
+import { applyDelta, changedIds, type Delta, reuseUnchanged } from "@flight-planner/core/board/changes";
 import type { Span } from "@flight-planner/core/board/span";
 import type { BoardEvent, BoardPage, Direction } from "@flight-planner/core/board/types";
 import { boardTime, expectedTime, inWindow } from "@flight-planner/core/board/window";
@@ -120,7 +120,7 @@ export function followBoard(address: BoardAddress, span: Span): () => void {
 			const data = await fetchBoard({ airport, direction, ...span }, abort.signal);
 			if (abort.signal.aborted) return;
 			const flights = deltas.reduce((known, delta) => applyDelta(known, delta, direction, span), data.flights);
-			show({ ...data, flights }, span);
+			show({ ...data, flights: reuseUnchanged(state().data?.flights ?? [], flights) }, span);
 			update({ busy: null, error: null });
 			failures = 0;
 			if (!savedOnce) save();

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { flightAt } from "../testing/board-rows";
 import { at } from "../testing/records";
-import { applyDelta, changedIds } from "./changes";
+import { applyDelta, changedIds, reuseUnchanged } from "./changes";
 
 const span = { from: at("10:00"), to: at("14:00") };
 const [a, b, c] = ["BA1", "BA2", "BA3"].map((number) => flightAt(`${number} LHR-JFK`, "11:00"));
@@ -22,4 +22,11 @@ test("only what a row shows counts as a change", () => {
 	const after = [{ ...a, lastPolledAt: at("10:30"), belt: "4" }, { ...b, gate: "A1" }, c];
 	expect(changedIds([a, b], after, "departures", true)).toEqual(["BA2", "BA3"]);
 	expect(changedIds([a, b], after, "arrivals", false)).toEqual(["BA1"]);
+});
+
+test("a fetch keeps the flights that it did not change", () => {
+	const fetched = structuredClone([a, { ...b, codeshares: ["AA1"] }, c]);
+	const flights = reuseUnchanged([a, b], fetched);
+	expect(flights).toEqual(fetched);
+	expect(flights[0]).toBe(a);
 });

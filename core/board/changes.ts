@@ -31,3 +31,15 @@ export function changedIds(before: Flight[], after: Flight[], direction: Directi
 		})
 		.map(({ id }) => id);
 }
+
+/** A fetched board, in which each flight that has not changed is the object already known, so its row is not drawn again. */
+export function reuseUnchanged(known: Flight[], fetched: Flight[]): Flight[] {
+	const byId = new Map(known.map((flight) => [flight.id, flight]));
+	const same = (a: unknown, b: unknown) => a === b || (Array.isArray(a) && String(a) === String(b));
+	return fetched.map((flight) => {
+		const old = byId.get(flight.id);
+		return old && (Object.keys(flight) as (keyof Flight)[]).every((field) => same(flight[field], old[field]))
+			? old
+			: flight;
+	});
+}

@@ -9,6 +9,7 @@ import { refreshBoard } from "@/store/board-feed";
 
 import { FlightRow } from "./FlightRow";
 import { LineHeading } from "./LineHeading";
+import { restoreReadingOrder } from "./reading-order";
 import { page, type Shape } from "./useShape";
 import type { BoardVoice } from "./wording";
 
@@ -87,6 +88,7 @@ export function FlightList({
 			getItemType={typeOf}
 			stickyHeaderIndices={headings}
 			drawDistance={DRAW_DISTANCE}
+			onCommitLayoutEffect={() => restoreReadingOrder(list.current?.getNativeScrollRef())}
 			ListHeaderComponent={header}
 			ListFooterComponent={footer}
 			keyboardShouldPersistTaps="handled"

@@ -35,7 +35,7 @@ export async function openBoard(page, query = "airport=LHR") {
 	await rows(page).first().waitFor();
 }
 
-/** The rows wholly in view, top first. The list reuses its cells, so the page's own order is not the one seen. */
+/** The rows wholly in view, top first. */
 export const rowsInView = (page) =>
 	page.getByTestId("flights").evaluate((list) => {
 		const frame = list.getBoundingClientRect();

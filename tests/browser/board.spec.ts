@@ -153,6 +153,21 @@ test("filters cover the whole window and live in a link that can be shared", asy
 	await expect(rows(page)).toHaveAccessibleName(/VS 9/);
 });
 
+test("after scrolling, the Tab key goes through the rows in the order seen", async ({ page, server }) => {
+	await stock(server, fullDay());
+	await openBoard(page);
+	for (const top of [500, 1300, 900]) {
+		await page.getByTestId("flights").evaluate((list, top) => (list.scrollTop = top), top);
+		await page.waitForTimeout(500);
+	}
+	const [first, ...rest] = await rowsInView(page);
+	await button(page, first.label).focus();
+	for (const { label } of rest) {
+		await page.keyboard.press("Tab");
+		await expect(button(page, label)).toBeFocused();
+	}
+});
+
 test("the glance sums up the window, and its bars jump the list", async ({ page, server }) => {
 	await stock(server, fullDay());
 	await openBoard(page, `airport=LHR&date=${DAY}`);
