@@ -12,7 +12,13 @@ const config: ExpoConfig = {
 	scheme: "flightplanner",
 	userInterfaceStyle: "automatic",
 	icon: "./assets/icon.png",
-	ios: { bundleIdentifier: appId, supportsTablet: true, infoPlist: { ITSAppUsesNonExemptEncryption: false } },
+	ios: {
+		bundleIdentifier: appId,
+		supportsTablet: true,
+		// Lets "Leave now" through Sleep Focus.
+		entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+		infoPlist: { ITSAppUsesNonExemptEncryption: false },
+	},
 	android: {
 		package: appId,
 		googleServicesFile: process.env.GOOGLE_SERVICES_FILE,

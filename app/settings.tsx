@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from "@/features/account/SettingsScreen";
+export { SettingsModal as default } from "@/features/account/SettingsModal";

@@ -53,6 +53,16 @@ test("offline edits show at once, survive a restart and replay in order", async 
 	expect([shown().length, queued()]).toEqual([1, 0]);
 });
 
+test("a confirmed leave plan stays on its trip", async () => {
+	const { tripId } = await signInWithTrip();
+	const plan = { homeLat: 50.26, homeLon: 19.02, mode: "taxi", bufferMin: 15, travelMin: 45 };
+	submit({ kind: "planLeave", tripId, plan, homeTimeZone: null });
+	const [{ leavePlan }] = shown();
+	await sync();
+	expect(shown()).toMatchObject([{ id: tripId, leavePlan: { leaveAt: leavePlan.leaveAt } }]);
+	expect(useLedger.getState().renamed).toEqual({});
+});
+
 test("a refused edit is undone with its message, and the next still goes through", async () => {
 	const { tripId } = await signInWithTrip();
 	submit({ kind: "patchTrip", tripId, patch: { airportCheckinOpenMin: 30, airportCheckinCloseMin: 60 } });

@@ -13,6 +13,7 @@ import { revokeRetiredTokens } from "./account";
 import { applyEdit, type Edit, requestOf } from "./edits";
 import { type Ledger, type QueuedEdit, useLedger } from "./ledger";
 import { showNotice } from "./notices";
+import { oneAtATime } from "./one-at-a-time";
 import { useWording } from "./wording";
 
 const concerns = (edit: Edit, tripId: string) => edit.kind !== "settings" && edit.tripId === tripId;
@@ -77,8 +78,6 @@ async function exchange(): Promise<void> {
 	}
 }
 
-let last: Promise<boolean> = Promise.resolve(true);
-let waiting: Promise<boolean> | null = null;
 let failures = 0;
 let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -86,20 +85,16 @@ let retry: ReturnType<typeof setTimeout> | undefined;
  * Sends the queued edits and fetches the trips. Runs never overlap, so an old answer cannot overwrite a newer edit.
  * Resolves to whether it worked, and tries again by itself while the app is on screen.
  */
-export function sync(): Promise<boolean> {
-	waiting ??= last = last.then(async () => {
-		waiting = null;
-		clearTimeout(retry);
-		try {
-			await exchange();
-			failures = 0;
-		} catch {
-			retry = setTimeout(syncIfActive, backoffMs(++failures));
-		}
-		return failures === 0;
-	});
-	return waiting;
-}
+export const sync = oneAtATime(async (): Promise<boolean> => {
+	clearTimeout(retry);
+	try {
+		await exchange();
+		failures = 0;
+	} catch {
+		retry = setTimeout(syncIfActive, backoffMs(++failures));
+	}
+	return failures === 0;
+});
 
 export function syncIfActive(): void {
 	if (foreground$.value && connected$.value) void sync();

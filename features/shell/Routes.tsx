@@ -42,6 +42,8 @@ export function Routes() {
 				<Stack.Screen name="add-flight" options={modal} />
 				<Stack.Screen name="join" options={modal} />
 				<Stack.Screen name="settings" options={modal} />
+				<Stack.Screen name="default-offsets" options={modal} />
+				<Stack.Screen name="credits" options={modal} />
 			</Stack>
 		</ThemeProvider>
 	);

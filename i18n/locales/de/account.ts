@@ -51,4 +51,6 @@ export const account: typeof english = {
 	"settings.about": "Über die App",
 	"settings.credits": "Datenquellen",
 	"settings.version": "Version",
+	"settings.offsetsAbout":
+		"Sie gelten für Reisen, deren Airline keine eigenen Zeiten hat. Ein leeres Feld nimmt den üblichen Wert.",
 };

@@ -48,4 +48,6 @@ export const account = {
 	"settings.about": "About",
 	"settings.credits": "Data credits",
 	"settings.version": "Version",
+	"settings.offsetsAbout":
+		"These apply to trips whose airline has no times of its own. An empty field uses the typical value.",
 };

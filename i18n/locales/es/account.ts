@@ -50,4 +50,6 @@ export const account: typeof english = {
 	"settings.about": "Acerca de",
 	"settings.credits": "Fuentes de datos",
 	"settings.version": "Versión",
+	"settings.offsetsAbout":
+		"Se aplican a los viajes cuya aerolínea no tiene horarios propios. Un campo vacío usa el valor habitual.",
 };

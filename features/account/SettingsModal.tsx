@@ -47,7 +47,7 @@ function TravelSettings() {
 	);
 }
 
-export function SettingsScreen() {
+export function SettingsModal() {
 	const { say } = useWords();
 	const hasAccount = useAccount(({ user }) => user !== null);
 	return (

@@ -1,0 +1,1 @@
+export { DefaultOffsetsScreen as default } from "@/features/account/DefaultOffsetsScreen";
