@@ -3,12 +3,12 @@ import { DELAY_THRESHOLD_MIN, hasLeft } from "../flights/status";
 import type { TimedFlight } from "../flights/types";
 import { type Instant, minutesBetween } from "../time/units";
 import { type News, STAGES } from "./news";
-import { type FlightState, isOff, stateOf } from "./snapshot";
+import { type Standing, isOff, stateOf } from "./snapshot";
 import { routeOf, ticketOf, type Told } from "./told";
 
-const progress = (state: FlightState): number => STAGES.findIndex((stage) => stage === state);
+const progress = (state: Standing): number => STAGES.findIndex((stage) => stage === state);
 
-function stateNews(flight: TimedFlight, state: FlightState, told: Told): News[] {
+function stateNews(flight: TimedFlight, state: Standing, told: Told): News[] {
 	const news: News[] = isOff(told.state) ? [{ about: "reinstated" }] : [];
 	const diverted = flight.divertedTo
 		? flight.divertedTo !== told.divertedTo

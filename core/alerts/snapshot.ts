@@ -2,20 +2,20 @@ import { DELAY_THRESHOLD_MIN } from "../flights/status";
 import type { Flight, FlightEvent, Phase } from "../flights/types";
 import { type Instant, minutesBetween } from "../time/units";
 
-export type FlightState = Phase | "withdrawn";
+export type Standing = Phase | "withdrawn";
 
 /** What the last poll saw. A value that the feed has since left blank is the last one it gave. */
 export type Snapshot = Pick<Flight, "schedDep" | "estDep" | "gate" | "terminal"> & {
-	state: FlightState;
+	state: Standing;
 	delayConfirmed: boolean;
 };
 
 export type Change = Pick<FlightEvent, "type" | "oldValue" | "newValue">;
 
-export const stateOf = ({ phase, withdrawn }: Pick<Flight, "phase" | "withdrawn">): FlightState =>
+export const stateOf = ({ phase, withdrawn }: Pick<Flight, "phase" | "withdrawn">): Standing =>
 	withdrawn && phase !== "cancelled" ? "withdrawn" : phase;
 
-export const isOff = (state: FlightState): state is "cancelled" | "withdrawn" =>
+export const isOff = (state: Standing): state is "cancelled" | "withdrawn" =>
 	state === "cancelled" || state === "withdrawn";
 
 /** A delay is confirmed from 15 minutes on, and stays so until it is withdrawn or the flight is retimed. */

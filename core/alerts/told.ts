@@ -3,11 +3,11 @@ import { DELAY_THRESHOLD_MIN } from "../flights/status";
 import type { Flight, TimedFlight } from "../flights/types";
 import { type Instant, minutesBetween } from "../time/units";
 import { effectiveDep } from "../trips/leaving";
-import { type FlightState, stateOf } from "./snapshot";
+import { type Standing, stateOf } from "./snapshot";
 
 /** What one traveller knows of their flight: as they saw it when they added it, or as the last alert said. */
 export type Told = Pick<Flight, "gate" | "terminal" | "divertedTo"> & {
-	state: FlightState;
+	state: Standing;
 	route: string;
 	/** What else the editor of a manual flight can change. Null for the feed's flights. */
 	ticket: { number: string; schedArr: Instant | null } | null;
