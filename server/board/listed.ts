@@ -1,12 +1,12 @@
 import { MAX_LATE_HOURS } from "@flight-planner/core/board/window";
+import { statusOf } from "@flight-planner/core/flights/status";
 import type { Flight } from "@flight-planner/core/flights/types";
 import { addMinutes, type Instant, toInstant, toMs } from "@flight-planner/core/time/units";
 import { and, eq, getTableColumns, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 
 import { type Db, NAMING, queryRows } from "../db/database";
-import { flightOf } from "../flights/rows";
-import { type FlightRow, flights } from "../flights/tables";
+import { flights } from "../flights/tables";
 import { type BoardRequest, numberPattern } from "./request";
 
 const { listed, editorId, aliases, reports, mergedInto, ...shown } = getTableColumns(flights);
@@ -26,8 +26,9 @@ const SIDES = {
 	},
 };
 
-/** PostgreSQL writes "2027-07-17T03:40:00+00:00" for whole seconds, which nearly all times are. */
-const instantOf = (text: string): Instant => (text.length === 25 ? `${text.slice(0, 19)}.000Z` : toInstant(toMs(text)));
+/** In a UTC session PostgreSQL writes "2027-07-17T03:40:00.5+00:00". Rewriting that is far cheaper than parsing it. */
+const instantOf = (text: string): Instant =>
+	text.endsWith("+00:00") ? `${text.slice(0, 19)}.${text.slice(20, -6).padEnd(3, "0")}Z` : toInstant(toMs(text));
 
 /** The rows travel as one JSON value: decoding them field by field costs several times the query itself. */
 async function selectListed(db: Db, where: SQL | undefined, tail: SQL = sql``): Promise<Flight[]> {
@@ -39,7 +40,9 @@ async function selectListed(db: Db, where: SQL | undefined, tail: SQL = sql``): 
 	);
 	return (result?.rows ?? []).map((row) => {
 		for (const field of instantFields) if (row[field]) row[field] = instantOf(row[field] as string);
-		return flightOf(row as FlightRow);
+		// What `flightOf` does, without its two copies of the row: the columns that it drops were not selected.
+		row.status = statusOf(row as Flight);
+		return row as Flight;
 	});
 }
 

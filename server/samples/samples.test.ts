@@ -3,8 +3,10 @@ import { promisify } from "node:util";
 
 import { afterAll, beforeAll, expect, test } from "vitest";
 
+import { Clock } from "../clock";
 import { OPERATOR_TOKEN } from "../testing/client";
 import { startTestServer } from "../testing/server";
+import { restoreClock } from "./state";
 
 let server, user, trip;
 beforeAll(async () => {
@@ -47,6 +49,8 @@ test("the command delays the tracked flight, which alerts at once and outlasts a
 	expect(stdout).toBe("LH 400 FRA-JFK on 2027-07-17 is 40 min late.\n");
 	expect(await alertCount()).toBe(1);
 	await server.restart();
+	// The first call may still go to a connection of the stopped server.
+	await expect.poll(() => server.stranger.get("/health")).toMatchObject({ status: 200 });
 	const delayed = { status: "delayed", estDep: "2027-07-17T09:35:00.000Z" };
 	expect((await server.stranger.get(`/flights/${trip.flight.id}`)).body).toMatchObject(delayed);
 	expect((await tracked()).flight).toMatchObject(delayed);
@@ -81,6 +85,13 @@ test.each([
 	[{ flight: "LH 400", minutes: 5000 }, "invalid_request"],
 ])("a delay of %j is refused", async (body, code) => {
 	expect((await control("delay", body)).body.code).toBe(code);
+});
+
+test("a new process finds the clock where it was set", async () => {
+	await server.setClock("2027-07-16T06:20:00Z");
+	const clock = new Clock();
+	await restoreClock({ ...server.ctx, clock });
+	expect(clock.now()).toMatch(/^2027-07-16T06:20/);
 });
 
 test("a real source takes samples off its airports and off the far ends", async () => {
