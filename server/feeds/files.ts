@@ -16,16 +16,16 @@ async function* upToLimit(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<Uint
 	}
 }
 
-/** Keeps an upload or a download in a temporary file while `use` runs, so that it can be read more than once. */
+/** Keeps an upload or a download in a temporary file while `work` runs, so that it can be read more than once. */
 export async function withSpooled<Result>(
 	bytes: AsyncIterable<Uint8Array>,
-	use: (path: string) => Promise<Result>,
+	work: (path: string) => Promise<Result>,
 ): Promise<Result> {
 	const folder = await mkdtemp(join(tmpdir(), "flight-planner-import-"));
 	try {
 		const path = join(folder, "file");
 		await pipeline(upToLimit(bytes), createWriteStream(path));
-		return await use(path);
+		return await work(path);
 	} finally {
 		await rm(folder, { recursive: true, force: true });
 	}
