@@ -1,5 +1,6 @@
 import { inWindow } from "@flight-planner/core/board/window";
 import { addMinutes } from "@flight-planner/core/time/units";
+import { eq } from "drizzle-orm";
 import fc from "fast-check";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 
@@ -49,6 +50,17 @@ describe("a board", () => {
 	test("gives the same flight as search does", async () => {
 		const found = await server.stranger.get("/flights/search?q=UA938&date=2027-02-10");
 		expect((await board(`${WINDOW}&airline=UA`)).body.flights).toEqual(found.body.flights);
+	});
+
+	test("carries a source's text unchanged", async () => {
+		const odd = {
+			tourOperator: 'Żółć "A", {b} \\ \x1f\n',
+			desks: "",
+			laterStops: ["SIN", "SYD"],
+			actDep: "2027-02-22T14:00:00.050Z",
+		};
+		await server.ctx.db.update(flights).set(odd).where(eq(flights.number, "7433"));
+		expect((await board("from=2027-02-22T10:00:00Z")).body.flights).toMatchObject([odd]);
 	});
 
 	test.each([

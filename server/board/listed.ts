@@ -1,19 +1,12 @@
 import { MAX_LATE_HOURS } from "@flight-planner/core/board/window";
-import { statusOf } from "@flight-planner/core/flights/status";
 import type { Flight } from "@flight-planner/core/flights/types";
-import { addMinutes, type Instant, toInstant, toMs } from "@flight-planner/core/time/units";
-import { and, eq, getTableColumns, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
-import { PgDialect } from "drizzle-orm/pg-core";
+import { addMinutes } from "@flight-planner/core/time/units";
+import { and, eq, gte, inArray, lt, type SQL, sql } from "drizzle-orm";
 
-import { type Db, NAMING, queryRows } from "../db/database";
+import { type Db, queryRows } from "../db/database";
 import { flights } from "../flights/tables";
 import { type BoardRequest, numberPattern } from "./request";
-
-const { listed, editorId, aliases, reports, mergedInto, ...shown } = getTableColumns(flights);
-const columns = Object.entries(shown);
-const instantFields = columns.filter(([, column]) => column.getSQLType().startsWith("timestamp")).map(([name]) => name);
-const namedColumns = columns.map(([name, column]) => sql`${column} as ${sql.identifier(name)}`);
-const SELECT_LIST = sql.raw(new PgDialect(NAMING).sqlToQuery(sql.join(namedColumns, sql`, `)).sql);
+import { FLIGHT_TEXT, flightsIn, SEPARATOR } from "./wire";
 
 const latestDep = sql`coalesce(${flights.actDep}, ${flights.estDep})`;
 const SIDES = {
@@ -26,24 +19,14 @@ const SIDES = {
 	},
 };
 
-/** In a UTC session PostgreSQL writes "2027-07-17T03:40:00.5+00:00". Rewriting that is far cheaper than parsing it. */
-const instantOf = (text: string): Instant =>
-	text.endsWith("+00:00") ? `${text.slice(0, 19)}.${text.slice(20, -6).padEnd(3, "0")}Z` : toInstant(toMs(text));
-
-/** The rows travel as one JSON value: decoding them field by field costs several times the query itself. */
 async function selectListed(db: Db, where: SQL | undefined, tail: SQL = sql``): Promise<Flight[]> {
-	const [result] = await queryRows<{ rows: Record<string, unknown>[] | null }>(
+	const [result] = await queryRows<{ found: string }>(
 		db,
-		sql`select array_to_json(array(
-			select found from (select ${SELECT_LIST} from ${flights} where ${flights.listed} and ${where} ${tail}) found
-		)) as rows`,
+		sql`select array_to_string(array(
+			select ${FLIGHT_TEXT} from ${flights} where ${flights.listed} and ${where} ${tail}
+		), ${SEPARATOR}) as found`,
 	);
-	return (result?.rows ?? []).map((row) => {
-		for (const field of instantFields) if (row[field]) row[field] = instantOf(row[field] as string);
-		// What `flightOf` does, without its two copies of the row: the columns that it drops were not selected.
-		row.status = statusOf(row as Flight);
-		return row as Flight;
-	});
+	return flightsIn(result?.found ?? "");
 }
 
 /** The real flights of a board, in order. The condition is `inWindow` in SQL, and a test holds the two together. */
