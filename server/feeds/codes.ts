@@ -45,7 +45,7 @@ export function serviceOfLetter(letter: string): FlightRecord["service"] {
 /** A gate, terminal or name. */
 export function labelOf(text: string): string {
 	if (text.length > LIMITS.textLength) skip(`${quote(text)} is longer than ${LIMITS.textLength} characters.`);
-	return text.replace(/[\p{Cc}\p{Cs}]+/gu, " ");
+	return text.replace(/[\p{Cc}\p{Cs}]+/gu, " ").trim();
 }
 
 export function checkDuration(departureMs: number, arrivalMs: number): void {

@@ -107,6 +107,8 @@ test.each([
 	["days", "135", /has no end/],
 	["days", "Sun", /not on the weekday/],
 	["status", "lost", /Unknown status "lost"/],
+	["arrival_date", "2027-07-20", /more than 36 hours/],
+	["boarding", "9999-12-31 24:00", /after the year 2099/],
 	["type", "B738", /Unknown type/],
 	["gate", "1,2", /more cells than the header/],
 ])("%s %s skips the row", async (column, value, reason) =>
@@ -144,7 +146,7 @@ test.each([
 	[`${HEADER},Flight\n${ROW},E4 7432`, /both mean "flight"/],
 	[`${HEADER}\n"${ROW}`, /CSV is broken/],
 	[`${HEADER}\n${"x".repeat(100_000)}`, /CSV is broken/],
-	[`${HEADER}\n${",".repeat(100_000)}`, /CSV is broken/],
+	[`${HEADER}\n${",".repeat(1_000_000)}`, /CSV is broken/],
 	[Buffer.from(`${HEADER},tour_operator\n${ROW},Öger`, "latin1"), /Line 2 is not UTF-8/],
 ])("refuses broken file %#", (content, message) => expect(readContent(content)).rejects.toThrow(message));
 

@@ -1,11 +1,7 @@
 import { createReadStream } from "node:fs";
-import { pipeline } from "node:stream";
 
-import { CsvError, type Options, parse } from "csv-parse";
-import { parse as parseWhole } from "csv-parse/sync";
-
+import { CsvRows } from "./csv-rows";
 import { startOf } from "./files";
-import { LIMITS } from "./limits";
 import { readMapped } from "./mapped";
 import { brokenFile, type Format } from "./reader";
 import type { Row } from "./table/cells";
@@ -13,49 +9,25 @@ import { countHeadings } from "./table/columns";
 import { MAX_ROWS_ABOVE_HEADER, readTable, underHeader } from "./table/read";
 
 const DELIMITERS = [",", ";", "\t", "|"];
-const CHUNK_ROWS = 1000;
-const LENIENT: Options = {
-	bom: true,
-	relax_column_count: true,
-	relax_quotes: true,
-	record_delimiter: ["\r\n", "\n", "\r"],
-	max_record_size: LIMITS.rowBytes,
-};
 
-/** The delimiter that splits one of the first rows into the most headings, by the count that `score` gives. */
-function delimiterOf(start: Buffer, score: (cells: string[], at: number) => number): string {
-	const scores = DELIMITERS.map((delimiter) => {
-		const rows = parseWhole(start, {
-			...LENIENT,
-			delimiter,
-			quote: false,
-			max_record_size: 0,
-			to: MAX_ROWS_ABOVE_HEADER,
-		});
-		return Math.max(0, ...rows.map(score));
-	});
+/** Excel's "Unicode text" says by its first byte that it is UTF-16. */
+const decoderFor = (start: Buffer) => new TextDecoder(start[0] === 0xff ? "utf-16le" : "utf-8");
+const countFilled = (cells: string[]): number => cells.filter((cell) => cell.trim()).length;
+
+/** The delimiter that gives one of the first lines the highest score as a header. */
+function delimiterOf(start: Buffer, score: (cells: string[]) => number): string {
+	const lines = decoderFor(start)
+		.decode(start)
+		.split(/[\r\n]+/, MAX_ROWS_ABOVE_HEADER);
+	const scores = DELIMITERS.map((delimiter) => Math.max(...lines.map((line) => score(line.split(delimiter)))));
 	return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
 }
 
-async function* csvRows(path: string, delimiter: string): AsyncGenerator<Row[]> {
-	const parser = pipeline(createReadStream(path), parse({ ...LENIENT, delimiter }), () => undefined);
-	let rows: Row[] = [];
-	let line = 1;
-	try {
-		for await (const first of parser) {
-			// Taking what the parser has ready saves a promise for each row.
-			for (let cells: string[] | null = first; cells; cells = parser.read()) {
-				rows.push({ line: line++, cells });
-				for (const cell of cells) if (cell.includes("\n")) line += cell.split("\n").length - 1;
-			}
-			if (rows.length < CHUNK_ROWS) continue;
-			yield rows;
-			rows = [];
-		}
-	} catch (error) {
-		throw error instanceof CsvError ? brokenFile(`The CSV is broken. ${error.message.slice(0, 200)}.`) : error;
-	}
-	yield rows;
+async function* csvRows(path: string, start: Buffer, delimiter: string): AsyncGenerator<Row[]> {
+	const decoder = decoderFor(start);
+	const rows = new CsvRows(delimiter);
+	for await (const chunk of createReadStream(path)) yield rows.push(decoder.decode(chunk as Buffer, { stream: true }));
+	yield [...rows.push(decoder.decode()), ...rows.end()];
 }
 
 /** A feed's rows all have the same number of cells, so a shorter last one was cut off. */
@@ -66,21 +38,36 @@ async function* unlessCutShort(chunks: AsyncIterable<Row[]>): AsyncGenerator<Row
 		yield rows;
 	}
 	const [before, last] = lastTwo;
-	if (before && last?.cells.some(Boolean) && last.cells.length < before.cells.length)
+	if (before && last && countFilled(last.cells) > 0 && last.cells.length < before.cells.length)
 		throw brokenFile(`The CSV is cut short at line ${last.line}.`);
+}
+
+/** For a mapping: the header and the rows under it. A title above the header has far fewer cells. */
+async function wholeTable(chunks: AsyncIterable<Row[]>): Promise<string> {
+	const parts: string[] = [];
+	for await (const rows of chunks) {
+		let filled = rows.map(({ cells }) => cells.map((cell) => cell.trim())).filter((cells) => cells.some(Boolean));
+		if (parts.length === 0) {
+			const counts = filled.slice(0, MAX_ROWS_ABOVE_HEADER).map(countFilled);
+			filled = filled.slice(counts.findIndex((count) => count > (Math.max(...counts) * 2) / 3));
+		}
+		if (filled.length > 0) parts.push(JSON.stringify(filled).slice(1, -1));
+	}
+	if (parts.length === 0) throw brokenFile("The file is empty.");
+	return `[${parts.join()}]`;
 }
 
 export const csv: Format = {
 	recognises: () => true,
 	async *read(path, options) {
 		const start = await startOf(path);
-		if (options.mapping) {
-			const delimiter = delimiterOf(start, (cells, at) => (at === 0 ? cells.length : 0));
-			const settings = { ...LENIENT, delimiter, columns: true, relax_column_count: false, skip_empty_lines: true };
-			return yield* readMapped(path, { kind: "csv", csv: settings }, options);
-		}
-		const delimiter = delimiterOf(start, countHeadings);
-		const rows = () => (options.polled ? unlessCutShort(csvRows(path, delimiter)) : csvRows(path, delimiter));
-		yield* readTable(() => underHeader(rows()), options);
+		const delimiter = delimiterOf(start, options.mapping ? countFilled : countHeadings);
+		const rows = () => {
+			const chunks = csvRows(path, start, delimiter);
+			return options.polled ? unlessCutShort(chunks) : chunks;
+		};
+		yield* options.mapping
+			? readMapped(path, "csv", options, () => wholeTable(rows()))
+			: readTable(() => underHeader(rows()), options);
 	},
 };

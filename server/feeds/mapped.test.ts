@@ -20,7 +20,11 @@ test.each([
 		`<a:board xmlns:a="urn:a"><a:f no="DY042"><dest>LPA</dest><std>${ITEM.std}</std><gate>07</gate></a:f></a:board>`,
 		`board.f.${COLUMNS}`,
 	],
-	["CSV", `\uFEFF${Object.keys(ITEM).join(";")}\r\n${Object.values(ITEM).join(";")}\r\n\r\n`, `$.${COLUMNS}`],
+	[
+		"CSV",
+		`\uFEFFsep=;\r\nMy board\r\n${Object.keys(ITEM).join(";")}\r\n${Object.values(ITEM).join(";")}\r\n\r\n`,
+		`$.${COLUMNS}`,
+	],
 	[
 		"JSON rows without a mapping",
 		JSON.stringify([{ flight: "DY42", from: "OSL", to: "LPA", departure: ITEM.std, gate: "07", belt: null }]),

@@ -13,7 +13,10 @@ const SCRIPT = `
 const text = () => new TextDecoder().decode(require("fs").readFileSync(job.path));
 const parsers = {
 	json: () => JSON.parse(text()),
-	csv: () => load("csv-parse/sync").parse(require("fs").readFileSync(job.path), job.csv),
+	csv() {
+		const [header, ...rows] = JSON.parse(job.table);
+		return rows.map((cells) => Object.fromEntries(header.map((name, at) => [name, cells[at]])));
+	},
 	xml() {
 		const { XMLParser, XMLValidator } = load("fast-xml-parser");
 		const xml = text();
@@ -72,16 +75,19 @@ async function* partsOf(pieces: Iterable<Piece<unknown>>): AsyncGenerator<Part> 
 	}
 }
 
-type Content = { kind: "json" | "xml" } | { kind: "csv"; csv: object };
-
-/** Without a mapping, the document must be a list of rows already. */
-export async function* readMapped(path: string, content: Content, options: ReadOptions): AsyncGenerator<ReadResult[]> {
+/** Without a mapping, the document must be a list of rows already. `table` gives a CSV file's rows as JSON. */
+export async function* readMapped(
+	path: string,
+	kind: "json" | "xml" | "csv",
+	options: ReadOptions,
+	table?: () => Promise<string>,
+): AsyncGenerator<ReadResult[]> {
 	const { size } = await stat(path);
 	if (size > LIMITS.documentBytes) throw overBytes("A file read through a mapping", LIMITS.documentBytes);
 	const pieces = await runIsolated({
 		script: SCRIPT,
-		libraries: ["jsonata", "fast-xml-parser", "csv-parse/sync"],
-		input: { ...content, path, mapping: options.mapping ?? "$" },
+		libraries: ["jsonata", "fast-xml-parser"],
+		input: { kind, path, table: await table?.(), mapping: options.mapping ?? "$" },
 		bytes: size,
 		signal: options.signal,
 	});
@@ -90,10 +96,10 @@ export async function* readMapped(path: string, content: Content, options: ReadO
 
 export const json: Format = {
 	recognises: (start) => /^\s*(\{\s*["}]|\[\s*[[{\]])/.test(start),
-	read: (path, options) => readMapped(path, { kind: "json" }, options),
+	read: (path, options) => readMapped(path, "json", options),
 };
 
 export const xml: Format = {
 	recognises: (start) => /^\s*</.test(start),
-	read: (path, options) => readMapped(path, { kind: "xml" }, options),
+	read: (path, options) => readMapped(path, "xml", options),
 };

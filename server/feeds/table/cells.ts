@@ -8,7 +8,7 @@ import { parseTime, type WrittenTime } from "./times";
 export type Row = { line: number; cells: string[] };
 
 const MAX_CELL_LENGTH = 1000;
-const MAX_REMEMBERED = 10_000;
+const MAX_REMEMBERED = 50_000;
 const PLACEHOLDER = /^(-+|–|—|\?|n\/a|#n\/a|null|tba|tbd|tbc)$/i;
 
 /** Dates and times repeat all through a timetable, so each spelling is read once. */
@@ -18,7 +18,8 @@ export function remembering<Value>(read: (text: string) => Value): (text: string
 		let value = known.get(text);
 		if (value === undefined) {
 			if (known.size >= MAX_REMEMBERED) known.clear();
-			known.set(text, (value = read(text)));
+			// A copy, as a slice would keep the whole piece of the file that it came from.
+			known.set(structuredClone(text), (value = read(text)));
 		}
 		return value;
 	};
@@ -27,16 +28,19 @@ export function remembering<Value>(read: (text: string) => Value): (text: string
 /** Reads the current row's cells by column. An empty cell is undefined. */
 export class Cells {
 	row: Row = { line: 0, cells: [] };
+	private readonly places: Map<string, number>;
 	private readonly readTime = remembering((text) => parseTime(text, this.order));
 	private readonly readDate = remembering((text) => parseDate(text, this.order) ?? this.dateWithTime(text));
 
 	constructor(
 		readonly layout: Layout,
 		private readonly order: DateOrder | undefined,
-	) {}
+	) {
+		this.places = new Map(Object.entries(layout.index));
+	}
 
 	text(column: Column): string | undefined {
-		const at = this.layout.index[column];
+		const at = this.places.get(column);
 		const text = at === undefined ? undefined : this.row.cells[at]?.trim();
 		if (!text) return undefined;
 		if (text.length > MAX_CELL_LENGTH) skip(`${column} is longer than ${MAX_CELL_LENGTH} characters.`);

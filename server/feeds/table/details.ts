@@ -4,11 +4,15 @@ import { type Status, STATUSES } from "@flight-planner/core/flights/types";
 
 import { airportOf, labelOf, otherNumbers, serviceOfLetter, stopsOf } from "../codes";
 import { quote, skip } from "../reader";
-import type { Cells } from "./cells";
+import { type Cells, remembering } from "./cells";
 
 export const isClear = (text: string): boolean => text.length === 5 && text.toLowerCase() === "clear";
 
-const wordOf = (text: string): string => text.toLowerCase().replace(/[^a-z]/g, "");
+const wordOf = (text: string): string =>
+	text
+		.normalize("NFKC")
+		.toLowerCase()
+		.replace(/[^a-z]/g, "");
 
 const STATUS_WORDS = new Map<string, Status>([
 	...STATUSES.map((status) => [wordOf(status), status] as const),
@@ -53,14 +57,12 @@ export function statusOf(cells: Cells): Status | undefined {
 	return STATUS_WORDS.get(wordOf(text)) ?? skip(`Unknown status ${quote(text)}. Use one of: ${STATUSES.join(", ")}.`);
 }
 
-function serviceOf(text: string): FlightRecord["service"] {
-	return (
-		TYPE_WORDS.get(text) ??
+const serviceOf = remembering(
+	(text) =>
 		TYPE_WORDS.get(wordOf(text)) ??
 		serviceOfLetter(text.toUpperCase()) ??
-		skip(`Unknown type ${quote(text)}. Use charter, scheduled or an SSIM service letter.`)
-	);
-}
+		skip(`Unknown type ${quote(text)}. Use charter, scheduled or an SSIM service letter.`),
+);
 
 /** Adds what a row says besides its number, route, times and status. */
 export function addDetails(record: FlightRecord, cells: Cells, own: FlightNumber, charter: boolean): void {

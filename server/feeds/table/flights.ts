@@ -3,7 +3,7 @@ import type { FlightRecord, ReadResult } from "@flight-planner/core/flights/reco
 import { dateOfDay } from "@flight-planner/core/flights/timing";
 import type { Status } from "@flight-planner/core/flights/types";
 import type { Airport } from "@flight-planner/core/reference/types";
-import { DAY, toInstant } from "@flight-planner/core/time/units";
+import { DAY } from "@flight-planner/core/time/units";
 import { wallClockMs } from "@flight-planner/core/time/zones";
 
 import { airportOf, checkDuration, flightNumberOf, named } from "../codes";
@@ -12,7 +12,7 @@ import { type Day, daysOfSeries, weekdayOfDay } from "../series";
 import { type Cells, remembering } from "./cells";
 import { EVERY_DAY, parseWeekdays } from "./dates";
 import { addDetails, isClear, statusOf } from "./details";
-import { dayAt, momentAfter, momentNear, momentOn } from "./moments";
+import { dayAt, instantOf, momentAfter, momentNear, momentOn } from "./moments";
 import type { WrittenTime } from "./times";
 
 type Route = { from: Airport; to: Airport };
@@ -28,8 +28,8 @@ const LIVE_TIMES = [
 	["actual_arrival", "actArr", "to"],
 ] as const;
 
-const readNumber = remembering(flightNumberOf);
-const readAirport = remembering(airportOf);
+const readNumber = remembering((text) => flightNumberOf(text.normalize("NFKC")));
+const readAirport = remembering((text) => airportOf(text.normalize("NFKC")));
 const readWeekdays = remembering(parseWeekdays);
 
 function numberOf(cells: Cells): FlightNumber {
@@ -86,20 +86,20 @@ function addTimes(record: FlightRecord, cells: Cells, route: Route, plan?: Plan,
 			daysLater === undefined ? momentAfter(leaves, arrival, route.to) : momentOn(day + daysLater, arrival, route.to);
 		checkDuration(leaves, lands);
 	}
-	if (leaves !== undefined) record.schedDep = toInstant(leaves);
-	if (lands !== undefined) record.schedArr = toInstant(lands);
+	if (leaves !== undefined) record.schedDep = instantOf(leaves);
+	if (lands !== undefined) record.schedArr = instantOf(lands);
 
 	for (const [column, field, end] of LIVE_TIMES) {
 		const text = cells.text(column);
 		if (!text) continue;
 		const time = isClear(text) ? undefined : cells.time(column);
 		const scheduled = end === "from" ? leaves : (lands ?? leaves);
-		record[field] = time ? toInstant(momentNear(scheduled, time, route[end], column)) : null;
+		record[field] = time ? instantOf(momentNear(scheduled, time, route[end], column)) : null;
 	}
 	const stamp = cells.time("reported_at");
 	if (stamp) {
 		if (stamp.day === undefined || stamp.offset === undefined) skip("reported_at needs its date and UTC offset.");
-		record.reportedAt = toInstant(momentOn(stamp.day, stamp, route.from));
+		record.reportedAt = instantOf(momentOn(stamp.day, stamp, route.from));
 	}
 }
 

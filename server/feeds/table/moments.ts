@@ -1,5 +1,6 @@
+import { dateOfDay } from "@flight-planner/core/flights/timing";
 import type { Airport } from "@flight-planner/core/reference/types";
-import { DAY, HOUR, MINUTE, toInstant } from "@flight-planner/core/time/units";
+import { DAY, HOUR, type Instant, MINUTE, toInstant } from "@flight-planner/core/time/units";
 import { momentsAt, wallClockMs } from "@flight-planner/core/time/zones";
 
 import { skip } from "../reader";
@@ -8,10 +9,22 @@ import type { WrittenTime } from "./times";
 
 const EARLIEST_ESTIMATE_HOURS = 3;
 const LATEST_ESTIMATE_HOURS = 18;
+const TOO_FAR_AHEAD = Date.UTC(2100, 0);
 const FURTHEST_DATED_ESTIMATE_DAYS = 7;
+
+const clockTimes = new Map<number, string>();
+
+/** `toInstant` from remembered halves, which is several times faster over a season's flights. */
+export function instantOf(ms: number): Instant {
+	if (ms % MINUTE !== 0) return toInstant(ms);
+	let time = clockTimes.get(ms % DAY);
+	if (!time) clockTimes.set(ms % DAY, (time = toInstant(ms % DAY).slice(10)));
+	return dateOfDay(Math.floor(ms / DAY)) + time;
+}
 
 function readings(time: WrittenTime, day: Day, airport: Airport): number[] {
 	const wall = day * DAY + time.ms;
+	if (wall >= TOO_FAR_AHEAD) skip("The date is after the year 2099.");
 	return time.offset === undefined ? momentsAt(wall, airport.timeZone) : [wall - time.offset * MINUTE];
 }
 
