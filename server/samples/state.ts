@@ -56,10 +56,18 @@ export function outageSince(ctx: Context): Promise<Instant | null> {
 export const keepClock = (db: Db, now: Instant): Promise<void> =>
 	saveState(db, { clockOffsetMs: toMs(now) - Date.now() });
 
-/** Puts the clock where it was last set, unless whoever started the server has set it already. */
-export async function restoreClock({ db, clock, log }: Context): Promise<void> {
+/** False if it was never set. */
+async function readClock({ db, clock }: Context): Promise<boolean> {
 	const [state] = await db.select().from(demoState);
-	if (!state || Math.abs(state.clockOffsetMs) < SECOND || Math.abs(clock.ms() - Date.now()) > SECOND) return;
-	clock.set(toInstant(Date.now() + state.clockOffsetMs));
-	log.warn(`The demo clock is set to ${clock.now()}. "demo clock now" puts it back.`);
+	if (state?.clockOffsetMs) clock.set(toInstant(Date.now() + state.clockOffsetMs));
+	return Boolean(state?.clockOffsetMs);
+}
+
+/** Puts the clock where it was last set: now, unless whoever started the server has set it, and after missed news. */
+export async function restoreClock(ctx: Context): Promise<void> {
+	const isMoved = () => Math.abs(ctx.clock.ms() - Date.now()) > SECOND;
+	ctx.bus.onGap(() => readClock(ctx));
+	if (!isMoved() && (await readClock(ctx)) && isMoved()) {
+		ctx.log.warn(`The demo clock is set to ${ctx.clock.now()}. "demo clock now" puts it back.`);
+	}
 }
