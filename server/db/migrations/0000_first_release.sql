@@ -73,6 +73,7 @@ CREATE TABLE "flights" (
 	"previous_gate" text,
 	"desks" text,
 	"arr_terminal" text,
+	"arr_gate" text,
 	"belt" text,
 	"phase" text NOT NULL,
 	"diverted_to" text,
