@@ -15,7 +15,7 @@ const isOffSchedule = (record: FlightRecord): boolean =>
 
 /** Two aircraft do not leave one gate for one place in one minute. Desks and belts are shared, so they need a delay too. */
 const pinsDownAircraft = (record: FlightRecord): boolean =>
-	Boolean(record.gate ?? ((record.desks ?? record.belt) && isOffSchedule(record))) &&
+	Boolean(record.gate ?? record.arrGate ?? ((record.desks ?? record.belt) && isOffSchedule(record))) &&
 	!record.operatedAs &&
 	!record.codeshares?.length &&
 	(record.service ?? "scheduled") === "scheduled";
@@ -23,7 +23,13 @@ const pinsDownAircraft = (record: FlightRecord): boolean =>
 const operationOf = (record: FlightRecord): string =>
 	[
 		...[record.depAirportId, record.arrAirportId, record.schedDep, record.schedArr, record.phase, record.terminal],
-		...[record.estDep, record.estArr, record.actDep, record.actArr, record.gate ?? record.desks ?? record.belt],
+		...[
+			record.estDep,
+			record.estArr,
+			record.actDep,
+			record.actArr,
+			record.gate ?? record.arrGate ?? record.desks ?? record.belt,
+		],
 	].join();
 
 /** Marks rows that are another row's codeshares although the source does not say so. */

@@ -44,6 +44,7 @@ export const blankFlight = (id: string, { depAirportId, arrAirportId }: FlightRe
 	previousGate: null,
 	desks: null,
 	arrTerminal: null,
+	arrGate: null,
 	belt: null,
 	phase: "scheduled",
 	divertedTo: null,

@@ -45,6 +45,7 @@ export type FlightRecord = {
 	gate?: string | null;
 	desks?: string | null;
 	arrTerminal?: string | null;
+	arrGate?: string | null;
 	belt?: string | null;
 	tourOperator?: string | null;
 };

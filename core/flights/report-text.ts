@@ -31,6 +31,7 @@ const SHARED = [
 	"boardingAt",
 	"gateClosesAt",
 	"divertedTo",
+	"arrGate",
 ] as const satisfies (keyof Report)[];
 type SharedName = (typeof SHARED)[number];
 type Values = Pick<FedFlight, Exclude<SharedName, "service"> | "isCharter">;

@@ -21,7 +21,7 @@ export type FedFlight = Omit<Flight, "status" | "source" | "sample"> & {
 };
 
 export const DEPARTURE_ESTIMATES = ["estDep", "boardingAt", "gateClosesAt"] as const;
-export const ARRIVAL_VALUES = ["schedArr", "estArr", "actArr", "arrTerminal", "belt", "laterStops"] as const;
+export const ARRIVAL_VALUES = ["schedArr", "estArr", "actArr", "arrTerminal", "arrGate", "belt", "laterStops"] as const;
 /** The fields that pass from a report to its flight as they are. */
 export const VALUES = [
 	...(["schedDep", "actDep", "terminal", "gate", "desks", "earlierStops", "divertedTo", "tourOperator"] as const),

@@ -40,6 +40,7 @@ export type Flight = {
 	previousGate: string | null;
 	desks: string | null;
 	arrTerminal: string | null;
+	arrGate: string | null;
 	belt: string | null;
 	phase: Phase;
 	/** Derived from the phase and the delay by `statusOf`. */

@@ -55,6 +55,7 @@ export function manualFlightOf(
 		previousGate: null,
 		desks: null,
 		arrTerminal: null,
+		arrGate: null,
 		belt: null,
 		phase: "unknown",
 		status: "unknown",

@@ -62,7 +62,7 @@ describe("importing", () => {
 
 	test("every field survives the way in and out, new or updated", async () => {
 		const times = ["estDep", "estArr", "actDep", "actArr", "boardingAt", "gateClosesAt"];
-		const texts = ["terminal", "gate", "desks", "arrTerminal", "belt", "divertedTo", "tourOperator"];
+		const texts = ["terminal", "gate", "desks", "arrTerminal", "arrGate", "belt", "divertedTo", "tourOperator"];
 		const full = (round) =>
 			lh400({
 				...Object.fromEntries(times.map((name, place) => [name, at(`1${place}:0${round}`)])),

@@ -30,6 +30,7 @@ export const flights = pgTable(
 		previousGate: text(),
 		desks: text(),
 		arrTerminal: text(),
+		arrGate: text(),
 		belt: text(),
 		phase: text({ enum: PHASES }).notNull(),
 		divertedTo: text(),

@@ -43,7 +43,7 @@ const flag = (value: boolean): string => (value ? "t" : "f");
 export const COPY_TARGET = `flights (
 	id, carrier_code, number, date, dep_airport_id, arr_airport_id, phase, source,
 	sched_dep, sched_arr, est_dep, est_arr, act_dep, act_arr, boarding_at, gate_closes_at, last_polled_at,
-	terminal, gate, previous_gate, desks, arr_terminal, belt, diverted_to, tour_operator, reports,
+	terminal, gate, previous_gate, desks, arr_terminal, arr_gate, belt, diverted_to, tour_operator, reports,
 	codeshares, aliases, earlier_stops, later_stops, withdrawn, is_charter, live, listed
 )`;
 
@@ -52,8 +52,8 @@ export const COPY_TARGET = `flights (
 const lineOf = (f: FedFlight): string => [
 	f.id, f.carrierCode, f.number, f.date, f.depAirportId, f.arrAirportId, f.phase, "provider",
 	f.schedDep, f.schedArr, f.estDep, f.estArr, f.actDep, f.actArr, f.boardingAt, f.gateClosesAt, f.lastPolledAt,
-	text(f.terminal), text(f.gate), text(f.previousGate), text(f.desks), text(f.arrTerminal), text(f.belt),
-	text(f.divertedTo), text(f.tourOperator), text(packReports(f)),
+	text(f.terminal), text(f.gate), text(f.previousGate), text(f.desks), text(f.arrTerminal), text(f.arrGate),
+	text(f.belt), text(f.divertedTo), text(f.tourOperator), text(packReports(f)),
 	list(f.codeshares), list(f.aliases), list(f.earlierStops), list(f.laterStops),
 	flag(f.withdrawn), flag(f.isCharter), flag(f.live), flag(f.listed),
 ].join("\t");

@@ -111,6 +111,7 @@ export function sampleFlight(leg: Leg, nowMs: number, script: ScriptStep[] = [])
 		previousGate: gates.findLast((earlier) => earlier !== gate) ?? null,
 		desks: origin.desks,
 		arrTerminal: placeAt(to, service.carrierCode).terminal,
+		arrGate: null,
 		belt: left && minute >= on - 30 ? String(dice.between(1, Math.ceil(to.size / 30))) : null,
 		phase,
 		status: phase,
