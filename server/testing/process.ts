@@ -15,7 +15,7 @@ export async function spawnServer(
 ) {
 	const child = spawn(command[0], [...command.slice(1), "serve"], {
 		cwd,
-		env: { ...process.env, PORT: "0", OPERATOR_TOKEN, SAMPLE_FLIGHTS: "off", ...env },
+		env: { ...process.env, MODE: "demo", PORT: "0", OPERATOR_TOKEN, SAMPLE_FLIGHTS: "off", ...env },
 		stdio: ["ignore", "pipe", "inherit"],
 	});
 	const exited = once(child, "exit");

@@ -15,6 +15,8 @@ export function withStandIn(env = {}) {
 		global.standInUrl = server.url;
 		await storesLoaded();
 	});
+	// Screens update when the server answers, which no `act` can enclose.
+	beforeEach(() => void (global.IS_REACT_ACT_ENVIRONMENT = false));
 	afterEach(async () => {
 		await server.setFaults();
 		await act(async () => {

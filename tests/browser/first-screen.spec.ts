@@ -8,11 +8,11 @@ test("the first screen needs at most 500 kB of gzipped JavaScript, signed in or 
 	context,
 	server,
 }) => {
-	expect(await scriptKb(context, server.url)).toBeLessThanOrEqual(500);
+	expect(await scriptKb(context, server.url, "Make your flight")).toBeLessThanOrEqual(500);
 	await server.setClock("2027-07-16T10:00:00Z");
 	await (await signIn(page, server)).post("/trips", { manual });
 	await expect(page.getByText("E4 7431")).toBeVisible();
-	expect(await scriptKb(context, server.url)).toBeLessThanOrEqual(500);
+	expect(await scriptKb(context, server.url, "E4 7431")).toBeLessThanOrEqual(500);
 });
 
 test("cached trips paint while the server has yet to answer", async ({ page, server }) => {

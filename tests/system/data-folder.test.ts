@@ -19,7 +19,7 @@ test("the embedded database refuses a second server, and reopens whole after kil
 	const trip = (await ana.post("/trips", { manual: CHARTER })).body;
 
 	const second = spawnSync(process.execPath, [BUILT_COMMAND[1], "serve"], {
-		env: { ...process.env, DATA_DIR, PORT: "0" },
+		env: { ...process.env, MODE: "demo", DATA_DIR, PORT: "0" },
 		encoding: "utf8",
 		timeout: 60_000,
 	});

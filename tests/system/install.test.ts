@@ -14,7 +14,7 @@ afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 
 // Without what `npm run` leaves in the environment, as in a user's own shell.
 const env = Object.fromEntries(
-	Object.entries(process.env).filter(([name]) => !/^(npm_|INIT_CWD|NODE_ENV|VITEST)/.test(name)),
+	Object.entries(process.env).filter(([name]) => !/^(npm_|INIT_CWD|NODE_ENV|MODE|VITEST)/.test(name)),
 );
 const npm = (cwd, ...args) =>
 	execFileSync("npm", [...args, "--loglevel=error"], { cwd, env, stdio: ["ignore", "ignore", "inherit"] });
