@@ -9,6 +9,8 @@ import { type Database, type Listener, NAMING } from "./database";
 
 const MIGRATION_LOCK = 7_431_001;
 const RELISTEN_MS = 500;
+/** A process that freezes or loses its network in a transaction would hold its locks, and so all alerts, for hours. */
+const MAX_SILENCE_MS = 30_000;
 
 async function migrateAlone(pool: pg.Pool): Promise<void> {
 	const client = await pool.connect().catch((error: Error) => {
@@ -21,6 +23,24 @@ async function migrateAlone(pool: pg.Pool): Promise<void> {
 		// Ending the connection frees the lock.
 		client.release(true);
 	}
+}
+
+/**
+ * Takes back a connection that breaks while it is lent. Drizzle never returns one whose `begin` failed, so a database
+ * restart could use up the pool for good.
+ */
+function reclaimBroken(pool: pg.Pool): void {
+	const lent = new WeakSet<pg.PoolClient>();
+	pool.on("acquire", (client) => lent.add(client));
+	pool.on("release", (_error, client) => lent.delete(client));
+	pool.on("connect", (client) =>
+		// The borrower learns of it from its query. Unheard, this event would end the process.
+		client.on("error", (error) => {
+			if (!lent.has(client)) return;
+			client.release(error);
+			client.release = () => undefined;
+		}),
+	);
 }
 
 /** Listens on a connection of its own, which it opens again whenever it breaks. Returns the way to stop. */
@@ -52,13 +72,13 @@ export async function openPostgres(connectionString: string, log: Logger): Promi
 	const settings = {
 		connectionString,
 		options: "-c timezone=UTC -c jit=off",
+		idle_in_transaction_session_timeout: MAX_SILENCE_MS,
 		connectionTimeoutMillis: 10_000,
 		keepAlive: true,
 	};
 	const pool = new pg.Pool({ ...settings, max: 16 });
 	pool.on("error", (error) => log.warn({ err: error }, "Lost an idle database connection"));
-	// A connection that breaks inside a transaction fails its query; unheard, the event would also end the process.
-	pool.on("connect", (client) => client.on("error", () => undefined));
+	reclaimBroken(pool);
 	await migrateAlone(pool).catch(async (error: unknown) => {
 		await pool.end();
 		throw error;
