@@ -106,7 +106,7 @@ test("a charter is found by what its ticket says, or entered by hand", async ({ 
 	await openBoard(page, "airport=KTW");
 	await expect(radio(page, "All 2")).toBeChecked();
 	await radio(page, "Charter 1").click();
-	await expect(rows(page)).toContainText(/Charter.*E4 7431 Itaka/);
+	await expect(rows(page)).toHaveText([/Charter.*E4 7431 Itaka/]);
 
 	await button(page, "Find a charter").click();
 	await expect(rows(sheet(page))).toHaveCount(4);
@@ -134,7 +134,7 @@ test("filters cover the whole window and live in a link that can be shared", asy
 	await stock(server, [...fullDay(), late, { flight: "AC 855", to: "YVR", departure: "23:50", terminal: "2" }]);
 	await openBoard(page);
 	await search(page).pressSequentially("ac 6001");
-	await expect(rows(page)).toHaveAccessibleName(/VS 9/);
+	await expect(rows(page)).toHaveText([/VS 9/]);
 	await button(page, "Clear").click();
 
 	await button(page, "Filters").click();
@@ -142,7 +142,7 @@ test("filters cover the whole window and live in a link that can be shared", asy
 	await page.getByRole("checkbox", { name: "Terminal 3 · 1" }).click();
 	await page.getByRole("checkbox", { name: "Cancelled · 1" }).click();
 	await button(page, "Show flights (1)").click();
-	await expect(rows(page)).toHaveAccessibleName(/VS 9/);
+	await expect(rows(page)).toHaveText([/VS 9/]);
 
 	const link = `${server.url}/board?airport=LHR&direction=departures&airline=AC&terminal=3&status=cancelled`;
 	await expect(page).toHaveURL(link);
@@ -150,7 +150,7 @@ test("filters cover the whole window and live in a link that can be shared", asy
 	await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(link);
 	await page.goto(link);
 	await expect(button(page, "Filters, 3 chosen")).toBeVisible();
-	await expect(rows(page)).toHaveAccessibleName(/VS 9/);
+	await expect(rows(page)).toHaveText([/VS 9/]);
 });
 
 test("after scrolling, the Tab key goes through the rows in the order seen", async ({ page, server }) => {
