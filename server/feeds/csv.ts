@@ -10,21 +10,17 @@ import { MAX_ROWS_ABOVE_HEADER, readTable, underHeader } from "./table/read";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 
-/** Excel's "Unicode text" says by its first byte that it is UTF-16. */
-const decoderFor = (start: Buffer) => new TextDecoder(start[0] === 0xff ? "utf-16le" : "utf-8");
 const countFilled = (cells: string[]): number => cells.filter((cell) => cell.trim()).length;
 
 /** The delimiter that gives one of the first lines the highest score as a header. */
 function delimiterOf(start: Buffer, score: (cells: string[]) => number): string {
-	const lines = decoderFor(start)
-		.decode(start)
-		.split(/[\r\n]+/, MAX_ROWS_ABOVE_HEADER);
+	const lines = new TextDecoder().decode(start).split(/[\r\n]+/, MAX_ROWS_ABOVE_HEADER);
 	const scores = DELIMITERS.map((delimiter) => Math.max(...lines.map((line) => score(line.split(delimiter)))));
 	return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
 }
 
-async function* csvRows(path: string, start: Buffer, delimiter: string): AsyncGenerator<Row[]> {
-	const decoder = decoderFor(start);
+async function* csvRows(path: string, delimiter: string): AsyncGenerator<Row[]> {
+	const decoder = new TextDecoder();
 	const rows = new CsvRows(delimiter);
 	for await (const chunk of createReadStream(path)) yield rows.push(decoder.decode(chunk as Buffer, { stream: true }));
 	yield [...rows.push(decoder.decode()), ...rows.end()];
@@ -63,7 +59,7 @@ export const csv: Format = {
 		const start = await startOf(path);
 		const delimiter = delimiterOf(start, options.mapping ? countFilled : countHeadings);
 		const rows = () => {
-			const chunks = csvRows(path, start, delimiter);
+			const chunks = csvRows(path, delimiter);
 			return options.polled ? unlessCutShort(chunks) : chunks;
 		};
 		yield* options.mapping

@@ -14,7 +14,7 @@ export type Part = { layout: Layout; rows: Row[]; sheet?: string };
 
 export const noHeader = () =>
 	brokenFile(
-		"The file has no header row. A flight table needs the columns flight, date, from, to and departure; any other table needs a mapping.",
+		"The file has no header row. A flight table needs the columns flight, date, from, to and departure; any other table needs a mapping. A CSV file must be saved as UTF-8.",
 	);
 
 const isBlank = ({ cells }: Row): boolean => !cells.some((cell) => cell.trim());
