@@ -1,5 +1,7 @@
 import { DEFAULT_SETTINGS } from "@flight-planner/core/account/types";
-import type { Instant } from "@flight-planner/core/time/units";
+import { DAY, type Instant, toInstant } from "@flight-planner/core/time/units";
+
+import { nowMs } from "@/services/clock";
 
 import { accountCleared$ } from "./account";
 import type { Edit, Saved } from "./edits";
@@ -17,6 +19,17 @@ export type Ledger = Saved & {
 
 const empty: Ledger = { trips: [], settings: DEFAULT_SETTINGS, queue: [], syncedAt: null, renamed: {} };
 
-export const useLedger = persistedStore({ name: "ledger", initial: empty });
+const HISTORY_KEPT_MS = 2 * DAY;
+
+/** Android cannot read back an item over 2 MB, so the history of past trips is left to the server. */
+function withoutOldHistory(ledger: Ledger): Ledger {
+	const since = toInstant(nowMs() - HISTORY_KEPT_MS);
+	return {
+		...ledger,
+		trips: ledger.trips.map((trip) => (trip.flight.schedDep < since ? { ...trip, events: [] } : trip)),
+	};
+}
+
+export const useLedger = persistedStore({ name: "ledger", initial: empty, trim: withoutOldHistory });
 
 accountCleared$.subscribe(() => useLedger.setState(empty));

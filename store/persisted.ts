@@ -9,6 +9,8 @@ type Options<State> = {
 	/** Step `n` turns what version `n + 1` stored into the next version. A change of shape adds a step. */
 	migrations?: ((stored: unknown) => unknown)[];
 	storage?: StateStorage;
+	/** What of the state is worth storing. */
+	trim?: (state: State) => State;
 };
 
 const loads: Promise<void>[] = [];
@@ -21,12 +23,14 @@ export function persistedStore<State extends object>({
 	initial,
 	migrations = [],
 	storage = AsyncStorage,
+	trim = (state) => state,
 }: Options<State>) {
 	let loaded: () => void;
 	loads.push(new Promise((resolve) => (loaded = resolve)));
 	return create<State>()(
 		persist(() => initial, {
 			name: `planner.${name}`,
+			partialize: trim,
 			version: migrations.length + 1,
 			migrate: (stored, version) => migrations.slice(version - 1).reduce((state, step) => step(state), stored) as State,
 			onRehydrateStorage: () => () => loaded(),

@@ -22,6 +22,8 @@ function accepted(ledger: Ledger, edit: QueuedEdit, reply: unknown): Partial<Led
 	const queue = ledger.queue.filter(({ key }) => key !== edit.key);
 	if (edit.kind === "settings" || edit.kind === "deleteTrip" || edit.kind === "planLeave")
 		return { ...applyEdit(ledger, edit), queue };
+	// A repeated edit has no answer once its trip was deleted on another device.
+	if (!reply) return { queue };
 	const trip = reply as Trip;
 	return {
 		trips: [...ledger.trips.filter(({ id }) => id !== trip.id), trip],

@@ -81,6 +81,16 @@ describe("check-in windows", () => {
 		);
 	});
 
+	test("a default deadline before the typical opening moves the opening, not the deadline", () => {
+		const trip = tripWith({ to: "EDI", defaults: { airportCheckinCloseMin: 150, onlineCheckinCloseH: 30 } });
+		expect(trip).toMatchObject({
+			airportCheckinOpenMin: 210,
+			airportCheckinCloseMin: 150,
+			onlineCheckinOpenH: 31,
+			onlineCheckinCloseH: 30,
+		});
+	});
+
 	test("a delay moves no window", () => {
 		expect(late(120).timers).toEqual(tripWith().timers);
 	});

@@ -20,6 +20,18 @@ export type WindowFacts = Route & Pick<TripFacts, "flight" | "airline"> & Partia
 export const isInternational = ({ depAirport, arrAirport }: Route): boolean =>
 	depAirport.countryCode !== arrAirport.countryCode;
 
+type Chosen = { value: number; origin: OffsetOrigin; given: boolean };
+
+/**
+ * Offsets from different parties may give a window that closes before it opens. The deadline stands, and the opening
+ * moves to an hour before it. A trip's own edit is refused instead, by `windowProblem`.
+ */
+function keepInOrder(open: Chosen, close: Chosen, hour: number): void {
+	if (open.value > close.value || open.origin === "trip" || close.origin === "trip") return;
+	open.value = close.value + hour;
+	open.origin = "typical";
+}
+
 /**
  * A flight's check-in windows. Each offset is the first of: the trip's edit, the airline's, the user's default and
  * the typical value. They count back from the scheduled departure, never from a delayed one.
@@ -29,7 +41,7 @@ export function checkinWindows(facts: WindowFacts, userDefaults: CheckinOffsets 
 	const international = isInternational(facts);
 	const rule = facts.airline?.checkin?.[international ? "international" : "domestic"];
 
-	const choose = (name: OffsetName, typical: number): { value: number; origin: OffsetOrigin; given: boolean } => {
+	const choose = (name: OffsetName, typical: number): Chosen => {
 		const candidates: [number | null | undefined, OffsetOrigin][] = [
 			[overrides?.[name], "trip"],
 			[rule?.[name], rule?.unverified.includes(name) ? "typical" : "airline"],
@@ -46,6 +58,8 @@ export function checkinWindows(facts: WindowFacts, userDefaults: CheckinOffsets 
 		international ? depAirport.defaultIntlCheckinMin : depAirport.defaultDomesticCheckinMin,
 	);
 	const deskClose = choose("airportCheckinCloseMin", TYPICAL_DESK_CLOSE_MIN);
+	keepInOrder(onlineOpen, onlineClose, 1);
+	keepInOrder(deskOpen, deskClose, 60);
 	const online = !flight.isCharter || onlineOpen.given || onlineClose.given;
 	const before = (minutes: number) => addMinutes(flight.schedDep, -minutes);
 

@@ -1,9 +1,10 @@
 import { DAY, toInstant } from "@flight-planner/core/time/units";
-import { and, eq, lt } from "drizzle-orm";
+import { and, eq, like, lt } from "drizzle-orm";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import { digest } from "../auth/secrets";
 import type { Context } from "../context";
+import type { Db } from "../db/database";
 import { answeredEdits } from "./tables";
 
 const KEPT_MS = 7 * DAY;
@@ -52,4 +53,12 @@ export function answerRepeatsOnce(api: FastifyInstance, { db, clock, chores }: C
 	});
 
 	chores.onPrune(() => db.delete(answeredEdits).where(lt(answeredEdits.at, toInstant(clock.ms() - KEPT_MS))));
+}
+
+/** Empties the stored answers that name something deleted. Their edits still count as carried out. */
+export async function forgetAnswersAbout(db: Db, userId: string, id: string): Promise<void> {
+	await db
+		.update(answeredEdits)
+		.set({ body: null })
+		.where(and(eq(answeredEdits.userId, userId), like(answeredEdits.body, `%${id}%`)));
 }

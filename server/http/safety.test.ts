@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { readConfig } from "../config";
-import { CHARTER, formGroup } from "../testing/crew";
+import { CHARTER, dumpTables, formGroup } from "../testing/crew";
 import { startTestServer } from "../testing/server";
 
 let server;
@@ -89,4 +89,19 @@ test("live mode needs a database and a mail server, and has no samples", () => {
 		samples: false,
 		HOST: "127.0.0.1",
 	});
+});
+
+test.each(["true", "1", "proxy.example.com"])("TRUST_PROXY=%s is refused with what it should be", (TRUST_PROXY) => {
+	expect(() => readConfig({ TRUST_PROXY })).toThrow("TRUST_PROXY: expected addresses or ranges");
+});
+
+test("a deleted trip leaves its home in no table, stored replies included", async () => {
+	await server.ctx.db.execute(sql`alter table leave_plans drop constraint if exists broken`);
+	const ana = await server.signIn();
+	const { id } = (await ana.post("/trips", { manual: CHARTER })).body;
+	const plan = { homeLat: 50.27182, homeLon: 19, mode: "taxi", bufferMin: 10, travelMin: 40 };
+	await ana.put(`/trips/${id}/leave-plan`, plan, { "idempotency-key": "plan" });
+	expect((await dumpTables(server.ctx.db)).answered_edits).toContain("50.27182");
+	await ana.delete(`/trips/${id}`);
+	expect(JSON.stringify(await dumpTables(server.ctx.db))).not.toContain("50.27182");
 });

@@ -38,6 +38,8 @@ export async function startTestServer({ env = {}, now = undefined, ...options } 
 		async restart() {
 			await server.close();
 			server = await start(new URL(server.url).port);
+			// Uses up a kept-alive connection to the old server, which would fail the test's next call.
+			await fetch(`${server.url}/api/health`).catch(() => undefined);
 		},
 		async close() {
 			await server.close();

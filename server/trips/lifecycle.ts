@@ -11,6 +11,7 @@ import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { flightOf } from "../flights/rows";
 import { type FlightRow, flights } from "../flights/tables";
+import { forgetAnswersAbout } from "../http/idempotency";
 import { notFound, Refusal } from "../http/refusal";
 import { travellers } from "../tracking/tables";
 import { dropWatch, lockWatches, watchFlight } from "../tracking/watches";
@@ -100,5 +101,6 @@ export async function removeTrip(ctx: Context, tx: Db, tripId: string): Promise<
 	// A merge may have moved the trip while this waited for the lock.
 	const [removed] = await tx.delete(trips).where(eq(trips.id, tripId)).returning({ flightId: trips.flightId });
 	if (removed) await releaseFlight(tx, removed.flightId);
+	await forgetAnswersAbout(tx, trip.ownerId, tripId);
 	await ctx.bus.publish(tx, "trips", [trip.ownerId]);
 }
