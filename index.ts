@@ -1,4 +1,4 @@
-import "expo-router/entry";
+import "@/services/router-entry";
 
 import { runOnPush } from "@/services/push-task";
 import { answerPush } from "@/store/notifications";

@@ -31,3 +31,6 @@ export const monoType: TextStyle = {
 	fontFamily: Platform.OS === "web" ? `${MONO_FONT}, monospace` : MONO_FONT,
 	fontWeight: "normal",
 };
+
+/** Left to itself, the navigator picks another font stack than the rest of the page. */
+export const headerTitle = { fontFamily: Platform.OS === "web" ? "System" : undefined, fontWeight: "700" } as const;

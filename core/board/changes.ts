@@ -18,7 +18,7 @@ export function applyDelta(flights: Flight[], delta: Delta, direction: Direction
 
 const NEWS: Record<Direction, (keyof Flight)[]> = {
 	departures: ["phase", "schedDep", "estDep", "actDep", "terminal", "gate", "withdrawn"],
-	arrivals: ["phase", "schedArr", "estArr", "actArr", "arrTerminal", "belt", "withdrawn"],
+	arrivals: ["phase", "schedArr", "estArr", "actArr", "arrTerminal", "arrGate", "belt", "withdrawn"],
 };
 
 /** Ids of the flights whose row would read differently. `added` says whether a flight new to the list counts. */

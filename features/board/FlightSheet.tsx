@@ -62,6 +62,7 @@ export function FlightSheet({ row, voice, onTrack, onClose, onLeave }: Props) {
 				]
 			: [
 					[say("board.terminal"), flight.arrTerminal ?? "–"],
+					[say("board.gate"), flight.arrGate ?? "–"],
 					[say("board.belt"), flight.belt ?? "–"],
 				];
 	const notes = [

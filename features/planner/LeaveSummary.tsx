@@ -13,7 +13,7 @@ import { Txt } from "@/components/Txt";
 import { useNow } from "@/hooks/useNow";
 import { useWords } from "@/hooks/useWords";
 
-/** When to leave: in the airport's zone, in the home's where its clocks differ, and with the desk's own deadline. */
+/** When to leave, in the airport's zone and the home's. The time to act on is the large one, which may be the desk's. */
 export function LeaveSummary({ trip }: { trip: Trip }) {
 	const { say, timeStyle } = useWords();
 	const now = useNow();
@@ -30,6 +30,7 @@ export function LeaveSummary({ trip }: { trip: Trip }) {
 	const zoned = (instant: Instant) => formatZoned(instant, zone, timeStyle, localDateOf(plan.leaveAt, zone));
 	const calledOff = isCalledOff(flight);
 	const going = !calledOff && !hasLeft(flight);
+	const deskFirst = going && plan.deskFirst;
 	const homeTime = atHome(plan.leaveAt);
 
 	// The countdown stands beside the time that it counts to, so beside the desk's when that comes first.
@@ -43,13 +44,30 @@ export function LeaveSummary({ trip }: { trip: Trip }) {
 
 	return (
 		<Column gap="sm">
+			{deskFirst && (
+				<>
+					<Column>
+						<Txt kind="eyebrow" color="hint">
+							{say("planner.leaveByForDesk")}
+						</Txt>
+						<Txt kind="hero" mono>
+							{formatClock(plan.deskLeaveBy, zone, timeStyle)}
+						</Txt>
+					</Column>
+					<Banner
+						tone={waitMs > 0 ? "late" : "bad"}
+						text={say("planner.desk", { close: zoned(trip.timers.airportClose), leave: zoned(plan.deskLeaveBy) })}
+						hint={[countdown, atHome(plan.deskLeaveBy)].filter(Boolean).join(" · ")}
+					/>
+				</>
+			)}
 			<Column>
 				<Txt kind="eyebrow" color="hint">
-					{say("planner.leaveAt")}
+					{say(deskFirst ? "planner.leaveAtWithoutDesk" : "planner.leaveAt")}
 				</Txt>
 				<Row wrap spread>
 					<Row wrap style={styles.time}>
-						<Txt kind="hero" mono struck={calledOff} testID="leave-at">
+						<Txt kind={deskFirst ? "heading" : "hero"} mono struck={calledOff} testID="leave-at">
 							{formatClock(plan.leaveAt, zone, timeStyle)}
 						</Txt>
 						<Txt kind="label" color="hint">{`${zoneLabel(plan.leaveAt, zone)}, ${dayIn(plan.leaveAt, zone)}`}</Txt>
@@ -58,16 +76,6 @@ export function LeaveSummary({ trip }: { trip: Trip }) {
 				</Row>
 				{homeTime ? <Txt kind="label">{homeTime}</Txt> : null}
 			</Column>
-			{going && plan.deskFirst && (
-				<Banner
-					tone={waitMs > 0 ? "late" : "bad"}
-					text={say("planner.desk", {
-						close: zoned(trip.timers.airportClose),
-						leave: zoned(plan.deskLeaveBy),
-					})}
-					hint={[countdown, atHome(plan.deskLeaveBy)].filter(Boolean).join(" · ")}
-				/>
-			)}
 		</Column>
 	);
 }

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { Platform } from "react-native";
 
 import { IconButton } from "@/components/Button";
+import { headerTitle } from "@/constants/scales";
 import { usePalette, useScheme } from "@/hooks/usePalette";
 import { useWords } from "@/hooks/useWords";
 
@@ -32,7 +33,7 @@ export function Routes() {
 			<Stack
 				screenOptions={{
 					title: "",
-					headerTitleStyle: { fontWeight: "700" },
+					headerTitleStyle: headerTitle,
 					headerBackButtonDisplayMode: "minimal",
 					headerLeft: Platform.OS === "web" ? back : undefined,
 				}}

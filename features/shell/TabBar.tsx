@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/Icon";
 import { SettingsButton } from "@/components/SettingsButton";
-import { space } from "@/constants/scales";
+import { headerTitle, space } from "@/constants/scales";
 import { usePalette } from "@/hooks/usePalette";
 import { useWords } from "@/hooks/useWords";
 import { useUnreadCount } from "@/store/alerts";
@@ -26,7 +26,7 @@ export function TabBar() {
 		<Tabs
 			screenOptions={{
 				headerTitleAlign: "left",
-				headerTitleStyle: styles.title,
+				headerTitleStyle: headerTitle,
 				headerRightContainerStyle: styles.actions,
 				headerRight: () => <SettingsButton />,
 				tabBarStyle: { height: BAR_HEIGHT + bottom },
@@ -56,7 +56,6 @@ export function TabBar() {
 }
 
 const styles = StyleSheet.create({
-	title: { fontWeight: "700" },
 	actions: { paddingRight: space.sm },
-	label: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
+	label: { fontFamily: headerTitle.fontFamily, fontSize: 12, lineHeight: 16, fontWeight: "600" },
 });
