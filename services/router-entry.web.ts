@@ -2,6 +2,8 @@
  * Starts the router once the first screen's code is here, and fetches the other screens' at the first input. A screen
  * whose code has yet to load suspends, and React then holds it back for 300 ms however soon the code arrives.
  */
+// Installs the loader of split bundles.
+import "expo";
 import { ctx as routes } from "expo-router/_ctx";
 import { fromEvent, merge, take } from "rxjs";
 
