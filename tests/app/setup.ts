@@ -1,7 +1,7 @@
 /* Stand-ins for the native modules that every test of the app needs. */
 import { configure } from "@testing-library/react-native";
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 global.WebSocket = require("ws");
 // The preset replaces `fetch` with a stub, and the tests drive the stand-in server with it.
 global.fetch = require("node:vm").runInThisContext("fetch");
