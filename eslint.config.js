@@ -42,6 +42,7 @@ module.exports = defineConfig(
 							allowTypeImports: true,
 							message: "Schemas would bring zod into the app's bundle.",
 						},
+						{ regex: "^rxjs$", message: "Its index brings all of rxjs into the bundle. Use services/rx." },
 						{ regex: "^@expo/vector-icons$", message: "The barrel brings every icon set into the bundle." },
 					],
 				},

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from "react";
-import type { BehaviorSubject } from "rxjs";
+import type { BehaviorSubject } from "@/services/rx";
 
 export function useLatest<Value>(subject: BehaviorSubject<Value>): Value {
 	return useSyncExternalStore(

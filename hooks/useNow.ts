@@ -1,6 +1,6 @@
 import { type Instant, SECOND, toInstant } from "@flight-planner/core/time/units";
 import { useEffect, useState } from "react";
-import { combineLatest, EMPTY, switchMap, timer } from "rxjs";
+import { combineLatest, EMPTY, switchMap, timer } from "@/services/rx";
 
 import { clockSkew$, nowMs } from "@/services/clock";
 import { foreground$ } from "@/services/presence";

@@ -1,7 +1,7 @@
 import { type Refused, SERVER_TIME_HEADER } from "@flight-planner/core/api/socket";
 import { SECOND } from "@flight-planner/core/time/units";
 import axios, { type AxiosRequestConfig, type AxiosResponse, isCancel } from "axios";
-import { BehaviorSubject, Subject } from "rxjs";
+import { BehaviorSubject, Subject } from "./rx";
 
 import { noteServerTime } from "./clock";
 import { reachable$ } from "./presence";

@@ -1,5 +1,5 @@
 import { SECOND } from "@flight-planner/core/time/units";
-import { BehaviorSubject } from "rxjs";
+import { BehaviorSubject } from "./rx";
 
 const TOLERANCE_MS = 30 * SECOND;
 

@@ -1,4 +1,4 @@
-import { fromEvent, merge, startWith } from "rxjs";
+import { fromEvent, merge, startWith } from "./rx";
 
 /** In Chromium netinfo listens only to `navigator.connection`, which does not report every return to the network. */
 export function watchNetwork(listener: (connected: boolean) => void): () => void {

@@ -1,5 +1,5 @@
 import { SECOND } from "@flight-planner/core/time/units";
-import { Subject } from "rxjs";
+import { Subject } from "./rx";
 
 import type { LocalReminder, Notifier, Permission } from "./notification-types";
 import { tapped$ } from "./push.web";

@@ -1,7 +1,7 @@
 import type { Position } from "@flight-planner/core/reference/types";
 import { SECOND } from "@flight-planner/core/time/units";
 import * as Location from "expo-location";
-import { firstValueFrom, from, timeout } from "rxjs";
+import { firstValueFrom, from, timeout } from "./rx";
 
 export type PositionProblem = "denied" | "unavailable";
 

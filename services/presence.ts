@@ -1,5 +1,5 @@
 import { AppState } from "react-native";
-import { BehaviorSubject } from "rxjs";
+import { BehaviorSubject } from "./rx";
 
 import { watchNetwork } from "./network";
 

@@ -5,7 +5,7 @@
 // Installs the loader of split bundles.
 import "expo";
 import { ctx as routes } from "expo-router/_ctx";
-import { fromEvent, merge, take } from "rxjs";
+import { fromEvent, merge, take } from "./rx";
 
 const load = (pattern: RegExp) =>
 	Promise.allSettled(routes.keys().flatMap((file) => (pattern.test(file) ? [routes(file)] : [])));

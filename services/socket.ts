@@ -13,7 +13,7 @@ import {
 	switchMap,
 	timeout,
 	timer,
-} from "rxjs";
+} from "./rx";
 
 import { token$ } from "./api";
 import { backoffMs } from "./backoff";

@@ -1,5 +1,5 @@
 import type { SignedIn, User } from "@flight-planner/core/account/types";
-import { Subject } from "rxjs";
+import { Subject } from "@/services/rx";
 
 import { api, token$ } from "@/services/api";
 import { vault } from "@/services/vault";

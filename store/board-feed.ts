@@ -4,7 +4,7 @@ import type { BoardEvent, BoardPage, Direction } from "@flight-planner/core/boar
 import { boardTime, expectedTime, inWindow } from "@flight-planner/core/board/window";
 import type { Flight } from "@flight-planner/core/flights/types";
 import { type LocalDate, MINUTE, toInstant } from "@flight-planner/core/time/units";
-import { auditTime, combineLatest, distinctUntilChanged, filter, map, Subject } from "rxjs";
+import { auditTime, combineLatest, distinctUntilChanged, filter, map, Subject } from "@/services/rx";
 import { create } from "zustand";
 
 import { api, type ApiError, asApiError } from "@/services/api";

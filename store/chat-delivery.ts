@@ -1,5 +1,5 @@
 import { SECOND } from "@flight-planner/core/time/units";
-import { combineLatest, distinctUntilChanged, EMPTY, map, Observable, switchMap, timer } from "rxjs";
+import { combineLatest, distinctUntilChanged, EMPTY, map, Observable, switchMap, timer } from "@/services/rx";
 
 import { explain } from "@/i18n/phrases";
 import { newId } from "@/services/ids";

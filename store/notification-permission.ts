@@ -1,4 +1,4 @@
-import { BehaviorSubject } from "rxjs";
+import { BehaviorSubject } from "@/services/rx";
 
 import type { Permission } from "@/services/notification-types";
 import { notifier } from "@/services/notifier";

@@ -1,4 +1,15 @@
-import { combineLatest, defer, distinctUntilChanged, EMPTY, filter, map, merge, retry, switchMap, timer } from "rxjs";
+import {
+	combineLatest,
+	defer,
+	distinctUntilChanged,
+	EMPTY,
+	filter,
+	map,
+	merge,
+	retry,
+	switchMap,
+	timer,
+} from "@/services/rx";
 
 import { api, token$ } from "@/services/api";
 import { backoffMs } from "@/services/backoff";

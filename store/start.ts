@@ -1,4 +1,4 @@
-import { combineLatest, distinctUntilChanged, filter, merge } from "rxjs";
+import { combineLatest, distinctUntilChanged, filter, merge } from "@/services/rx";
 
 import { token$, tokenRefused$ } from "@/services/api";
 import { clockSkew$ } from "@/services/clock";

@@ -4,7 +4,7 @@ import type { Flight, TimedFlight } from "@flight-planner/core/flights/types";
 import type { Directory } from "@flight-planner/core/reference/types";
 import type { TripFacts } from "@flight-planner/core/trips/types";
 import { NO_OFFSETS } from "@flight-planner/core/trips/windows";
-import { Subject } from "rxjs";
+import { Subject } from "@/services/rx";
 
 import { newId } from "@/services/ids";
 

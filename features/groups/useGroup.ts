@@ -1,6 +1,6 @@
 import type { Group } from "@flight-planner/core/groups/types";
 import { useEffect } from "react";
-import { defer, EMPTY, filter, merge, retry, switchMap, tap, timer } from "rxjs";
+import { defer, EMPTY, filter, merge, retry, switchMap, tap, timer } from "@/services/rx";
 
 import { asApiError } from "@/services/api";
 import { backoffMs } from "@/services/backoff";

@@ -1,0 +1,22 @@
+/* The parts of rxjs that the app uses. Metro does not drop unused exports, and the package's index has them all. */
+export { auditTime } from "rxjs/internal/operators/auditTime";
+export { BehaviorSubject } from "rxjs/internal/BehaviorSubject";
+export { combineLatest } from "rxjs/internal/observable/combineLatest";
+export { defer } from "rxjs/internal/observable/defer";
+export { distinctUntilChanged } from "rxjs/internal/operators/distinctUntilChanged";
+export { EMPTY } from "rxjs/internal/observable/empty";
+export { filter } from "rxjs/internal/operators/filter";
+export { firstValueFrom } from "rxjs/internal/firstValueFrom";
+export { from } from "rxjs/internal/observable/from";
+export { fromEvent } from "rxjs/internal/observable/fromEvent";
+export { map } from "rxjs/internal/operators/map";
+export { merge } from "rxjs/internal/observable/merge";
+export { Observable } from "rxjs/internal/Observable";
+export { retry } from "rxjs/internal/operators/retry";
+export { startWith } from "rxjs/internal/operators/startWith";
+export { Subject } from "rxjs/internal/Subject";
+export { switchMap } from "rxjs/internal/operators/switchMap";
+export { take } from "rxjs/internal/operators/take";
+export { tap } from "rxjs/internal/operators/tap";
+export { timeout } from "rxjs/internal/operators/timeout";
+export { timer } from "rxjs/internal/observable/timer";
