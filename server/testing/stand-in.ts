@@ -4,6 +4,7 @@
  * `POST /stand-in { fail, delayMs }` makes the app's calls fail or wait; `{}` heals it.
  * `fail` is a status code, "drop" (the connection breaks) or "drop-reply" (it breaks after the work is done).
  */
+import { resolve } from "node:path";
 import { setTimeout as wait } from "node:timers/promises";
 
 import { startTestServer } from "./server";
@@ -13,7 +14,7 @@ const affected = (request) => request.url.startsWith("/api/") && !request.url.st
 
 const server = await startTestServer({
 	env: JSON.parse(process.env.STAND_IN_ENV ?? "{}"),
-	webDir: process.env.WEB_DIR,
+	webDir: process.env.WEB_DIR && resolve(process.env.WEB_DIR),
 	extend(app) {
 		app.post("/stand-in", (request) => (faults = request.body));
 		app.addHook("onRequest", async (request, reply) => {
