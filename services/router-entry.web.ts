@@ -7,13 +7,22 @@ import "expo";
 import { ctx as routes } from "expo-router/_ctx";
 import { fromEvent, merge, take } from "./rx";
 
-const load = (pattern: RegExp) =>
-	Promise.allSettled(routes.keys().flatMap((file) => (pattern.test(file) ? [routes(file)] : [])));
+const load = (wanted: (file: string) => boolean) =>
+	Promise.allSettled(
+		routes
+			.keys()
+			.filter(wanted)
+			.map((file) => routes(file)),
+	);
 
-void load(location.pathname === "/board" ? /_layout|\(tabs\)\/board/ : /_layout|\(tabs\)\/index|welcome/).then(() => {
+// Every screen but the board opens on top of My Trips.
+const section = location.pathname.split("/")[1] || "welcome";
+const firstScreen = ["_layout", section, ...(section === "board" ? [] : ["(tabs)/index"])];
+
+void load((file) => firstScreen.some((part) => file.includes(part))).then(() => {
 	// eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would make the router a further download.
 	require("expo-router/entry");
 	merge(...["pointerdown", "pointermove", "keydown"].map((type) => fromEvent(document, type, { capture: true })))
 		.pipe(take(1))
-		.subscribe(() => load(/./));
+		.subscribe(() => load(() => true));
 });
