@@ -4,6 +4,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flas
 import { type ReactElement, type Ref, useCallback, useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
+import { ItemCount, ListCell } from "@/components/ListCell";
 import { space } from "@/constants/scales";
 import { refreshBoard } from "@/store/board-feed";
 
@@ -51,6 +52,8 @@ export function FlightList({
 }: Props) {
 	const list = useRef<FlashListRef<Line>>(null);
 
+	const count = useRef(lines.length);
+	useLayoutEffect(() => void (count.current = lines.length), [lines]);
 	useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
 	useImperativeHandle(ref, () => ({
 		show(index, where) {
@@ -79,21 +82,24 @@ export function FlightList({
 	);
 
 	return (
-		<FlashList
-			ref={list}
-			testID="flights"
-			data={lines}
-			renderItem={draw}
-			keyExtractor={keyOf}
-			getItemType={typeOf}
-			stickyHeaderIndices={headings}
-			drawDistance={DRAW_DISTANCE}
-			onCommitLayoutEffect={() => restoreReadingOrder(list.current?.getNativeScrollRef())}
-			ListHeaderComponent={header}
-			ListFooterComponent={footer}
-			keyboardShouldPersistTaps="handled"
-			{...(Platform.OS !== "web" && { refreshing, onRefresh: refreshBoard, keyboardDismissMode: "on-drag" })}
-		/>
+		<ItemCount value={count}>
+			<FlashList
+				CellRendererComponent={ListCell}
+				ref={list}
+				testID="flights"
+				data={lines}
+				renderItem={draw}
+				keyExtractor={keyOf}
+				getItemType={typeOf}
+				stickyHeaderIndices={headings}
+				drawDistance={DRAW_DISTANCE}
+				onCommitLayoutEffect={() => restoreReadingOrder(list.current?.getNativeScrollRef())}
+				ListHeaderComponent={header}
+				ListFooterComponent={footer}
+				keyboardShouldPersistTaps="handled"
+				{...(Platform.OS !== "web" && { refreshing, onRefresh: refreshBoard, keyboardDismissMode: "on-drag" })}
+			/>
+		</ItemCount>
 	);
 }
 
